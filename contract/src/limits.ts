@@ -1,0 +1,23 @@
+/** Guards against mistakes. None is a quota: nothing limits how much is stored, watched or translated. */
+export const limits = {
+  fileBytes: 2_147_483_647,
+  chunkBytes: 4 * 1024 * 1024,
+  subtitleBytes: 20 * 1024 * 1024,
+  jsonBytes: 1024 * 1024,
+  rosterBytes: 10 * 1024 * 1024,
+  courseName: 80,
+  courseDescription: 2000,
+  personName: 100,
+  title: 200,
+  fileName: 255,
+  chatText: 2000,
+  postBody: 20_000,
+  noteBody: 100_000,
+  passwordMin: 8,
+  passwordMax: 256,
+  searchMin: 2,
+  searchHits: 50,
+  pageSize: 50,
+  pageSizeMax: 200,
+  restoreDays: 30,
+} as const;
