@@ -96,3 +96,16 @@ export const courseRoutes = defineRoutes({
   },
   revoke: { method: 'DELETE', path: '/courses/:id/enrolments/:userId', summary: 'Revoke an enrolment' },
 });
+
+/** Whether `typed` confirms a deletion. Keyboards differ in their quotes, dashes and composed letters. */
+export function namesMatch(typed: string, name: string): boolean {
+  const plain = (value: string): string =>
+    value
+      .normalize('NFKC')
+      .replace(/[‘’]/g, "'")
+      .replace(/[“”]/g, '"')
+      .replace(/[–—]/g, '-')
+      .replace(/\s+/g, ' ')
+      .trim();
+  return plain(typed) === plain(name);
+}

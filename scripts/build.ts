@@ -1,0 +1,81 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { build } from 'esbuild';
+import manifest from '../package.json';
+import { root, run } from './programs';
+
+const dist = join(root, 'dist');
+const web = join(dist, 'web');
+
+function filesIn(path: string): string[] {
+  if (!existsSync(path)) return [];
+  if (!statSync(path).isDirectory()) return [path];
+  return readdirSync(path)
+    .sort()
+    .flatMap((name) => filesIn(join(path, name)));
+}
+
+/** `cli.js`, and beside it each `*.process.ts` that the server forks. */
+async function buildServer(): Promise<void> {
+  const sources = join(root, 'server/src');
+  await build({
+    entryPoints: [
+      join(sources, 'cli.ts'),
+      ...filesIn(sources).filter((path) => path.endsWith('.process.ts')),
+    ],
+    entryNames: '[name]',
+    outdir: dist,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(manifest.dependencies),
+  });
+}
+
+async function compress(path: string): Promise<void> {
+  const bytes = await readFile(path);
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes, { params }));
+  await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+async function buildWeb(): Promise<void> {
+  const inputs = [
+    'package-lock.json',
+    'contract/src',
+    'app/src',
+    'app/assets',
+    'app/public',
+    'app/App.tsx',
+    'app/index.ts',
+    'app/app.json',
+  ];
+  const hash = createHash('sha256');
+  for (const path of inputs.flatMap((input) => filesIn(join(root, input))))
+    hash.update(path).update(readFileSync(path));
+  const wanted = hash.digest('hex');
+  const stamp = join(web, '.built-from');
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
+
+  console.log('Building the web app…');
+  await rm(web, { recursive: true, force: true });
+  run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', web], {
+    cwd: join(root, 'app'),
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  await Promise.all(
+    filesIn(web)
+      .filter((path) => /\.(js|css|ttf)$/.test(path))
+      .map(compress),
+  );
+  writeFileSync(stamp, wanted);
+}
+
+await buildServer();
+await buildWeb();

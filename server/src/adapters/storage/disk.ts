@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { constants, createReadStream } from 'node:fs';
+import { type FileHandle, mkdir, open, opendir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { dirname, join, posix } from 'node:path';
+import type { Storage, StoredObject } from './storage';
+
+const ignoreMissing = (error: NodeJS.ErrnoException): undefined => {
+  if (error.code !== 'ENOENT') throw error;
+};
+
+async function withHandle(path: string, flags: string | number, work: (file: FileHandle) => Promise<void>) {
+  const file = await open(path, flags);
+  try {
+    await work(file);
+  } finally {
+    await file.close();
+  }
+}
+
+async function syncFolder(path: string): Promise<void> {
+  // Windows cannot sync a folder; NTFS journals the entry itself.
+  if (process.platform !== 'win32') await withHandle(path, 'r', (folder) => folder.sync());
+}
+
+async function makeFolder(path: string): Promise<void> {
+  const first = await mkdir(path, { recursive: true });
+  if (first === undefined) return;
+  for (let made = path; made.length >= first.length; made = dirname(made)) await syncFolder(dirname(made));
+}
+
+async function publish(from: string, to: string): Promise<void> {
+  await withHandle(from, 'r+', (file) => file.sync());
+  await makeFolder(dirname(to));
+  await rename(from, to);
+  await syncFolder(dirname(to));
+}
+
+/** `scratch` must be on the same file system as `root`, as must the files given to `putFile`. */
+export function diskStorage(root: string, scratch: string): Storage {
+  const pathOf = (key: string): string => join(root, key);
+  const chunksOf = (key: string): string => `${pathOf(key)}.part`;
+  const size = async (key: string) => (await stat(pathOf(key)).catch(ignoreMissing))?.size;
+
+  async function* list(folder: string): AsyncIterable<StoredObject> {
+    for await (const entry of (await opendir(pathOf(folder)).catch(ignoreMissing)) ?? []) {
+      const key = posix.join(folder, entry.name);
+      if (entry.isDirectory()) {
+        yield* list(key);
+        continue;
+      }
+      const sizeBytes = await size(key);
+      if (sizeBytes !== undefined) yield { key, sizeBytes };
+    }
+  }
+
+  return {
+    size,
+    list,
+    async put(key, body) {
+      const draft = join(scratch, randomUUID());
+      try {
+        await writeFile(draft, body);
+        await publish(draft, pathOf(key));
+      } finally {
+        await rm(draft, { force: true });
+      }
+    },
+    putFile: (key, path) => publish(path, pathOf(key)),
+    async putChunk(key, offset, bytes) {
+      const path = chunksOf(key);
+      await makeFolder(dirname(path));
+      await withHandle(path, constants.O_WRONLY | constants.O_CREAT, async (file) => {
+        // A nearly full disk takes part of a write, and refuses only the next one.
+        for (let done = 0; done < bytes.length;) {
+          done += (await file.write(bytes, done, bytes.length - done, offset + done)).bytesWritten;
+        }
+        await file.datasync();
+      });
+      if (offset === 0) await syncFolder(dirname(path));
+    },
+    async joinChunks(key, sizeBytes) {
+      if ((await size(key)) === undefined) await publish(chunksOf(key), pathOf(key)).catch(ignoreMissing);
+      const stored = await size(key);
+      if (stored !== sizeBytes) throw new Error(`${key} holds ${stored ?? 'no'} bytes, not ${sizeBytes}`);
+    },
+    read: async (key, range) => createReadStream('', { fd: await open(pathOf(key)), ...range }),
+    withFile: (key, work) => work(pathOf(key)),
+    async remove(key) {
+      await rm(chunksOf(key), { force: true });
+      await rm(pathOf(key), { recursive: true, force: true });
+    },
+  };
+}

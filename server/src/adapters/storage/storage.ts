@@ -1,0 +1,34 @@
+import type { Readable } from 'node:stream';
+
+/** Both ends are included, as in HTTP. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+export interface StoredObject {
+  key: string;
+  sizeBytes: number;
+}
+
+/** Objects under keys such as `courses/ID/files/ID`. A write is whole and durable once it resolves, or not there at all. */
+export interface Storage {
+  put(key: string, body: Uint8Array | Readable): Promise<void>;
+  /** Stores a finished local file, and takes it away. */
+  putFile(key: string, path: string): Promise<void>;
+  /** Stores part of an object that stays invisible until `joinChunks`. A part may be written twice. */
+  putChunk(key: string, offset: number, bytes: Uint8Array): Promise<void>;
+  /** Safe to repeat. */
+  joinChunks(key: string, sizeBytes: number): Promise<void>;
+  /** Undefined when there is no such object. */
+  size(key: string): Promise<number | undefined>;
+  read(key: string, range?: ByteRange): Promise<Readable>;
+  /** Lends the object as a local file, which `work` must not change. */
+  withFile<T>(key: string, work: (path: string) => Promise<T>): Promise<T>;
+  /** Every object below `folder`, unfinished chunks included; `''` is the whole store. */
+  list(folder: string): AsyncIterable<StoredObject>;
+  /** Removes the object with this key, its unfinished chunks, and every object below it. */
+  remove(key: string): Promise<void>;
+}
+
+export const courseFolder = (courseId: string): string => `courses/${courseId}`;

@@ -1,0 +1,17 @@
+import { randomBytes } from 'node:crypto';
+import type { Db } from './tables';
+
+/** The signing secret lives in the database, so that every node and every backup has the same one. */
+export async function loadSecret(db: Db): Promise<Buffer> {
+  await db
+    .insertInto('meta')
+    .values({ key: 'secret', value: randomBytes(32).toString('hex') })
+    .onConflict((clash) => clash.doNothing())
+    .execute();
+  const row = await db
+    .selectFrom('meta')
+    .select('value')
+    .where('key', '=', 'secret')
+    .executeTakeFirstOrThrow();
+  return Buffer.from(row.value, 'hex');
+}

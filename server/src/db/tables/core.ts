@@ -1,0 +1,92 @@
+import type { UserRole } from '@vlm/contract/auth';
+import type { Category, CourseRole, CourseSettings } from '@vlm/contract/courses';
+import type { Notification } from '@vlm/contract/notifications';
+import type { UploadKind } from '@vlm/contract/uploads';
+import type { Flag } from '../columns';
+
+export interface UserRow {
+  id: string;
+  institutionId: string;
+  /** Null once the account is deleted. The row stays, as the author of what the person wrote. */
+  email: string | null;
+  displayName: string;
+  /** The name folded to lower case, for ordering. */
+  sortName: string;
+  role: UserRole;
+  /** Null until the invite is redeemed. */
+  passwordHash: string | null;
+  createdAt: number;
+  deletedAt: number | null;
+}
+
+export interface CourseRow extends Record<keyof CourseSettings, Flag> {
+  id: string;
+  institutionId: string;
+  name: string;
+  sortName: string;
+  description: string;
+  language: string;
+  category: Category;
+  createdAt: number;
+  deletedAt: number | null;
+}
+
+export interface EnrolmentRow {
+  courseId: string;
+  userId: string;
+  role: CourseRole;
+  state: 'active' | 'revoked';
+  grantedBy: string;
+  grantedAt: number;
+}
+
+/** An event that people are told of. Each of them gets a row in `notifications`. */
+export interface NoticeRow extends Pick<
+  Notification,
+  'id' | 'courseId' | 'type' | 'targetType' | 'targetId' | 'title'
+> {
+  eventKey: string;
+}
+
+export interface UploadRow {
+  /** Also the id of the video or file that it becomes. */
+  id: string;
+  courseId: string;
+  uploaderId: string;
+  kind: UploadKind;
+  name: string;
+  storageKey: string;
+  sizeBytes: number;
+  storedBytes: number;
+  completed: Flag;
+  touchedAt: number;
+}
+
+export interface FileRow {
+  id: string;
+  courseId: string;
+  name: string;
+  sizeBytes: number;
+  mime: string;
+  storageKey: string;
+  uploaderId: string;
+  createdAt: number;
+}
+
+export interface CoreTables {
+  meta: { key: string; value: string };
+  institutions: { id: string; name: string; createdAt: number };
+  users: UserRow;
+  /** At most one invite or reset code a user. */
+  codes: { userId: string; hash: string; expiresAt: number };
+  signIns: { id: string; userId: string; generation: number; expiresAt: number };
+  signInTries: { key: string; tries: number; expiresAt: number };
+  courses: CourseRow;
+  enrolments: EnrolmentRow;
+  notices: NoticeRow;
+  notifications: { userId: string; noticeId: string; courseId: string; read: Flag; createdAt: number };
+  uploads: UploadRow;
+  files: FileRow;
+  /** Stored objects whose rows are gone, until a job has removed them. */
+  trash: { storageKey: string };
+}

@@ -1,0 +1,1 @@
+export type SubtitleTables = Record<never, never>;

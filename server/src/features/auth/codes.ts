@@ -1,0 +1,33 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { DAY } from '../../adapters/clock';
+import type { Context } from '../../context';
+import * as queries from './queries';
+
+export const CODE_DAYS = 14;
+
+/** Crockford's base 32, which has no letter that passes for a digit. */
+const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+function newCode(): string {
+  const letters = [...randomBytes(16)].map((byte) => ALPHABET[byte % ALPHABET.length]).join('');
+  return letters.replace(/.{4}(?!$)/g, '$&-');
+}
+
+/** Case, spaces, dashes and look-alike letters make no difference. */
+export function hashCode(typed: string): string {
+  const plain = typed
+    .toUpperCase()
+    .replace(/[^0-9A-Z]/g, '')
+    .replaceAll('O', '0')
+    .replace(/[IL]/g, '1');
+  return createHash('sha256').update(plain).digest('hex');
+}
+
+/** A new single-use code for each user, in their order, replacing any they had. At most 5,000 users a call. */
+export async function issueCodes(ctx: Context, userIds: string[]): Promise<string[]> {
+  const expiresAt = ctx.clock.now() + CODE_DAYS * DAY;
+  const issued = userIds.map((userId) => ({ userId, code: newCode() }));
+  const rows = issued.map(({ userId, code }) => ({ userId, hash: hashCode(code), expiresAt }));
+  if (rows.length > 0) await queries.saveCodes(ctx.db, rows);
+  return issued.map(({ code }) => code);
+}

@@ -1,0 +1,21 @@
+import type { Context } from '../../context';
+
+export const TRASH_JOB = 'empty-trash';
+
+/** Has a stored object, and all below it, removed. Call it in the transaction that deletes the rows that name it. */
+export async function discard({ db, events }: Context, storageKey: string): Promise<void> {
+  await db
+    .insertInto('trash')
+    .values({ storageKey })
+    .onConflict((clash) => clash.doNothing())
+    .execute();
+  events.publish({ type: 'work', job: TRASH_JOB });
+}
+
+export const discardedKeys = async ({ db }: Context): Promise<string[]> =>
+  (await db.selectFrom('trash').selectAll().limit(100).execute()).map((row) => row.storageKey);
+
+export async function removeDiscarded({ db, storage }: Context, storageKey: string): Promise<void> {
+  await storage.remove(storageKey);
+  await db.deleteFrom('trash').where('storageKey', '=', storageKey).execute();
+}

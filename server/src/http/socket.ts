@@ -1,0 +1,91 @@
+import fastifyWebsocket from '@fastify/websocket';
+import { type ClientFrame, clientFrame, closeUnauthorized, socketPath } from '@vlm/contract/socket';
+import type { FastifyInstance } from 'fastify';
+import type { RawData, WebSocket } from 'ws';
+import { z } from 'zod';
+import { SECOND } from '../adapters/clock';
+import type { Context } from '../context';
+import { invalid } from '../errors';
+import { authenticate } from '../features/auth/service';
+import { refusalOf } from './errors';
+import { Hub, type Peer, send } from './hub';
+
+const HEARTBEAT_MS = 30 * SECOND;
+
+/** What an error frame repeats of the frame that it answers. */
+const frameIds = z.object({ id: z.string().optional(), courseId: z.string().optional() }).catch({});
+
+function parseJson(data: RawData): unknown {
+  try {
+    return JSON.parse(data.toString());
+  } catch {
+    throw invalid('A frame must be JSON.');
+  }
+}
+
+export async function serveSocket(app: FastifyInstance, ctx: Context): Promise<void> {
+  await app.register(fastifyWebsocket, {
+    options: { maxPayload: 64 * 1024, handleProtocols: () => 'bearer' },
+  });
+  const hub = new Hub(ctx);
+  const unsubscribe = ctx.events.subscribe(hub.hear);
+
+  const silent = new WeakSet<WebSocket>();
+  const heartbeat = setInterval(() => {
+    for (const socket of app.websocketServer.clients) {
+      if (silent.has(socket)) socket.terminate();
+      else socket.ping();
+      silent.add(socket);
+    }
+  }, HEARTBEAT_MS);
+  app.addHook('onClose', async () => {
+    unsubscribe();
+    clearInterval(heartbeat);
+  });
+
+  async function act(peer: Peer, frame: ClientFrame): Promise<void> {
+    switch (frame.type) {
+      case 'join':
+        return hub.join(peer, frame.courseId);
+      case 'leave':
+        return hub.leave(peer, frame.courseId);
+      case 'ping':
+        return send([peer], { type: 'pong' });
+    }
+  }
+
+  async function answer(peer: Peer, data: RawData): Promise<void> {
+    let json: unknown;
+    try {
+      json = parseJson(data);
+      await act(peer, clientFrame.parse(json));
+    } catch (err) {
+      const { status, code, message } = refusalOf(err);
+      if (status >= 500) ctx.log.error({ err }, 'a socket frame failed');
+      send([peer], { type: 'error', code, message, ...frameIds.parse(json) });
+    }
+  }
+
+  async function admit(socket: WebSocket, token: string | undefined): Promise<Peer | undefined> {
+    try {
+      const peer = { socket, caller: await authenticate(ctx, token), rooms: new Set<string>() };
+      if (socket.readyState !== socket.OPEN) return undefined;
+      hub.add(peer);
+      socket.on('close', () => hub.remove(peer));
+      return peer;
+    } catch (error) {
+      // A browser cannot read the status of a refused handshake, but it can read a close code.
+      socket.close(refusalOf(error).status === 401 ? closeUnauthorized : 1013);
+      return undefined;
+    }
+  }
+
+  app.get(socketPath, { websocket: true, schema: { hide: true } }, (socket, request) => {
+    const admitted = admit(socket, request.headers['sec-websocket-protocol']?.split(',')[1]?.trim());
+    let turn: Promise<unknown> = admitted;
+    socket.on('pong', () => silent.delete(socket));
+    socket.on('message', (data) => {
+      turn = turn.then(() => admitted).then((peer) => peer && answer(peer, data));
+    });
+  });
+}
