@@ -1,0 +1,59 @@
+import type { Category, ListedCourse } from '@vlm/contract/courses';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { categoryNames, courseText } from '../constants/courses';
+import { Badge, Card, Icon, IconDisc, type IconName, Inline, Text } from './ui';
+
+const categoryIcons: Record<Category, IconName> = {
+  math: 'calculator',
+  science: 'flask',
+  humanities: 'library',
+  languages: 'language',
+  business: 'briefcase',
+  arts: 'color-palette',
+  technology: 'hardware-chip',
+  other: 'school',
+};
+
+function Fact({ icon, children }: { icon: IconName; children: string }): ReactElement {
+  return (
+    <Inline gap="xs">
+      <Icon name={icon} size={16} />
+      <Text variant="small" color="subtle">
+        {children}
+      </Text>
+    </Inline>
+  );
+}
+
+interface Props {
+  course: ListedCourse;
+  teaching: boolean;
+  onPress(): void;
+}
+
+export function CourseCard({ course, teaching, onPress }: Props): ReactElement {
+  return (
+    <Card onPress={onPress}>
+      <Inline gap="ms">
+        <IconDisc name={categoryIcons[course.category]} />
+        <Text variant="title" style={styles.name}>
+          {course.name}
+        </Text>
+        {course.unreadCount > 0 && <Badge tone="solid" label={courseText.unread(course.unreadCount)} />}
+      </Inline>
+      {!!course.description && (
+        <Text variant="small" color="subtle" numberOfLines={2}>
+          {course.description}
+        </Text>
+      )}
+      <Inline gap="md" wrap>
+        <Fact icon="play-circle-outline">{courseText.videos(course.videoCount)}</Fact>
+        <Fact icon="pricetag-outline">{categoryNames[course.category]}</Fact>
+        {teaching && <Badge tone="info" label={courseText.teaching} />}
+      </Inline>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flex: 1 } });

@@ -1,0 +1,110 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonText } from '../../constants/common';
+import { colors, radius, shadows, sizes, space } from '../../lib/tokens';
+import { IconButton } from './Button';
+import { Inline } from './Layout';
+import { Text } from './Text';
+
+interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose(): void;
+  /** iOS only: the sheet has left the screen, and another may be shown. */
+  onClosed?(): void;
+  /** Takes most of the screen's height, for a `List`. */
+  tall?: boolean;
+  /** Floats in the middle on a phone too. */
+  centred?: boolean;
+  children: ReactNode;
+}
+
+/** A panel over the screen: at its foot on a phone, in its middle on a wide one. */
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  onClosed,
+  tall,
+  centred,
+  children,
+}: SheetProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const floats = useWindowDimensions().width > 600 || centred;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      visible={visible}
+      aria-label={title}
+      onRequestClose={onClose}
+      onDismiss={onClosed}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View style={[styles.place, floats && styles.middle, { paddingTop: top + space.md }]}>
+          <View
+            style={[styles.panel, floats ? styles.floating : { paddingBottom: bottom }, tall && styles.tall]}
+          >
+            <Inline style={styles.head}>
+              <Text variant="title" heading={2} numberOfLines={3} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={commonText.close} onPress={onClose} />
+            </Inline>
+            {children}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface DialogProps extends Pick<SheetProps, 'visible' | 'title' | 'onClose'> {
+  /** Buttons, the main one last. */
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Dialog({ actions, children, ...rest }: DialogProps): ReactElement {
+  return (
+    <Sheet centred {...rest}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        {children}
+        {!!actions && (
+          <Inline wrap style={styles.actions}>
+            {actions}
+          </Inline>
+        )}
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  place: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
+  middle: { justifyContent: 'center', padding: space.md },
+  panel: {
+    width: '100%',
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  floating: { maxWidth: sizes.dialog, borderRadius: radius.lg },
+  tall: { height: 640 },
+  head: { paddingStart: space.md, paddingEnd: space.xs, paddingVertical: space.sm },
+  title: { flex: 1 },
+  body: { gap: space.md, padding: space.md, paddingTop: space.xs },
+  actions: { justifyContent: 'flex-end' },
+});

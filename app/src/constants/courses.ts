@@ -1,0 +1,44 @@
+import type { Category } from '@vlm/contract/courses';
+import { formatCount } from '../lib/format';
+
+export const categoryNames: Record<Category, string> = {
+  math: 'Mathematics',
+  science: 'Science',
+  humanities: 'Humanities',
+  languages: 'Languages',
+  business: 'Business',
+  arts: 'Arts',
+  technology: 'Technology',
+  other: 'Other',
+};
+
+export const courseText = {
+  myCourses: 'My Courses',
+  greeting: (name: string): string => `Hello, ${name}`,
+  noCourses: 'No courses yet — your institution must grant access.',
+  noCoursesHint: 'A course appears here as soon as you are enrolled.',
+  firstCourse: 'No courses yet',
+  firstCourseHint: 'Create a course, then invite people under Members and enrol them.',
+  newCourse: 'New course',
+  members: 'Members',
+  more: 'Administration',
+  storage: 'Storage',
+  deletedChannels: 'Deleted channels',
+  account: 'Account',
+  course: 'Course',
+  people: 'People in this course',
+  editChannel: 'Edit channel',
+  teaching: 'Teaching',
+  videos: (count: number): string => formatCount(count, 'video'),
+  unread: (count: number): string => `${count} unread`,
+  lost: 'That course is no longer available.',
+  tabs: {
+    Videos: 'Videos',
+    Chat: 'Chat',
+    Board: 'Board',
+    Notes: 'Notes',
+    Quizzes: 'Quizzes',
+    Grades: 'Grades',
+    Files: 'Files',
+  },
+} as const;

@@ -1,0 +1,35 @@
+import { createStore } from './listeners';
+
+export interface Snack {
+  text: string;
+  action?: { label: string; onPress(): void };
+}
+
+export const snackStore = createStore<Snack | null>(null);
+
+/** Shows a short message at the foot of whichever screen is in front. */
+export const showSnack = (text: string, action?: Snack['action']): void => snackStore.set({ text, action });
+
+export interface Question {
+  title: string;
+  message?: string;
+  /** The label of the button that goes ahead. */
+  action: string;
+  danger?: boolean;
+}
+
+export const questionStore = createStore<(Question & { answer(yes: boolean): void }) | null>(null);
+
+/** Asks in a dialog, and resolves to whether the user went ahead. */
+export function confirm(question: Question): Promise<boolean> {
+  questionStore.get()?.answer(false);
+  return new Promise((resolve) =>
+    questionStore.set({
+      ...question,
+      answer(yes) {
+        questionStore.set(null);
+        resolve(yes);
+      },
+    }),
+  );
+}

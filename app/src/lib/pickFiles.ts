@@ -1,0 +1,40 @@
+import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import type { PickedFile, PickOptions } from './pickedFile';
+
+export type { PickedFile };
+
+function toPicked({ uri, name, mimeType }: DocumentPickerAsset): PickedFile {
+  const file = new File(uri);
+  const { size } = file;
+  return {
+    name,
+    size,
+    mime: mimeType,
+    // File.slice() would load the whole file.
+    async read(offset, length) {
+      const handle = file.open();
+      try {
+        handle.offset = offset;
+        return handle.readBytes(Math.min(length, size - offset));
+      } finally {
+        handle.close();
+      }
+    },
+    release() {
+      if (file.exists) file.delete();
+    },
+  };
+}
+
+/** Opens the document picker. Resolves to no files if the user cancels. */
+export async function pickFiles({ types, multiple }: PickOptions = {}): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({
+    // A phone filters by MIME type alone, and knows none for endings such as .srt.
+    type: !types || types.some((type) => type.startsWith('.')) ? '*/*' : types,
+    multiple,
+    // Android cannot open a handle on the content:// address that it would give otherwise.
+    copyToCacheDirectory: true,
+  });
+  return assets?.map(toPicked) ?? [];
+}

@@ -1,0 +1,13 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { PickedFile, PickOptions } from './pickedFile';
+
+export async function pickFiles({ types, multiple }: PickOptions = {}): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ type: types, multiple, base64: false });
+  return (assets ?? []).map(({ file, uri, name, mimeType }) => ({
+    name,
+    size: file!.size,
+    mime: mimeType,
+    read: async (offset, length) => new Uint8Array(await file!.slice(offset, offset + length).arrayBuffer()),
+    release: () => URL.revokeObjectURL(uri),
+  }));
+}

@@ -1,0 +1,102 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { Course, CourseSettings } from '@vlm/contract/courses';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '../components/ui';
+import { courseText } from '../constants/courses';
+import { colors, fonts, sizes } from '../lib/tokens';
+import { BoardScreen } from '../screens/BoardScreen';
+import { ChatScreen } from '../screens/ChatScreen';
+import { CourseHomeScreen } from '../screens/CourseHomeScreen';
+import { FilesScreen } from '../screens/FilesScreen';
+import { GradesScreen } from '../screens/GradesScreen';
+import { NotesScreen } from '../screens/NotesScreen';
+import { QuizzesScreen } from '../screens/QuizzesScreen';
+import { VideosScreen } from '../screens/VideosScreen';
+import type { CourseTab, ScreenProps, TabParams, TabProps } from './routes';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+interface TabEntry {
+  name: CourseTab;
+  icon: IconName;
+  Content: ComponentType<TabProps>;
+  setting?: keyof CourseSettings;
+}
+
+const tabs: TabEntry[] = [
+  { name: 'Videos', icon: 'play-circle', Content: VideosScreen },
+  { name: 'Chat', icon: 'chatbubbles', Content: ChatScreen, setting: 'chatEnabled' },
+  { name: 'Board', icon: 'clipboard', Content: BoardScreen, setting: 'boardEnabled' },
+  { name: 'Notes', icon: 'document-text', Content: NotesScreen },
+  { name: 'Quizzes', icon: 'help-circle', Content: QuizzesScreen, setting: 'quizzesEnabled' },
+  { name: 'Grades', icon: 'ribbon', Content: GradesScreen },
+  { name: 'Files', icon: 'folder', Content: FilesScreen, setting: 'filesEnabled' },
+];
+
+/** On the web a tab that is left only moves behind the others, where the keyboard would still reach it. */
+function Scene({ children }: { children: ReactNode }): ReactElement {
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  return <View style={[styles.scene, hidden && hiddenOnWeb]}>{children}</View>;
+}
+
+function CourseTabs({ course }: { course: Course }): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  return (
+    <Tab.Navigator
+      backBehavior="none"
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarActiveTintColor: colors.primaryDeep,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: 58 + bottom, paddingHorizontal: Math.max(0, (width - sizes.page) / 2) },
+      }}
+    >
+      {tabs
+        .filter(({ setting }) => !setting || course.settings[setting])
+        .map(({ name, icon, Content }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            options={{
+              title: `${courseText.tabs[name]} · ${course.name}`,
+              tabBarLabel: courseText.tabs[name],
+              tabBarAccessibilityLabel: courseText.tabs[name],
+              tabBarIcon: ({ focused }) => (
+                <Icon
+                  name={focused ? icon : (`${icon}-outline` as IconName)}
+                  size={22}
+                  color={focused ? 'primaryDeep' : 'muted'}
+                />
+              ),
+            }}
+          >
+            {() => <Content courseId={course.id} />}
+          </Tab.Screen>
+        ))}
+    </Tab.Navigator>
+  );
+}
+
+export function CourseHome({ route }: ScreenProps<'CourseHome'>): ReactElement {
+  return (
+    <CourseHomeScreen courseId={route.params.courseId}>
+      {(course) => <CourseTabs course={course} />}
+    </CourseHomeScreen>
+  );
+}
+
+const hiddenOnWeb: object = { visibility: 'hidden' };
+
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  label: { fontFamily: fonts.medium, fontWeight: '400', fontSize: 11, lineHeight: 14, marginHorizontal: -5 },
+});

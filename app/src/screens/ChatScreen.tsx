@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import type { TabProps } from '../navigation/routes';
+
+export function ChatScreen(_props: TabProps): ReactElement | null {
+  return null;
+}

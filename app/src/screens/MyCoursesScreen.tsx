@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { CourseCard } from '../components/CourseCard';
+import { Logo } from '../components/Logo';
+import { Button, IconButton, Inline, List, Menu, Screen, Text } from '../components/ui';
+import { courseText as text } from '../constants/courses';
+import { useSession } from '../contexts/session';
+import { useCourses } from '../hooks/courses';
+import type { ScreenProps } from '../navigation/routes';
+
+export function MyCoursesScreen({ navigation }: ScreenProps<'MyCourses'>): ReactElement {
+  const { user } = useSession();
+  const courses = useCourses();
+  const isAdmin = user.role === 'admin';
+
+  const tools = user.role !== 'student' && (
+    <Inline wrap>
+      <Button
+        compact
+        icon="add"
+        label={text.newCourse}
+        onPress={() => navigation.navigate('ChannelEditor')}
+      />
+      {isAdmin && (
+        <>
+          <Button
+            compact
+            kind="secondary"
+            icon="people-outline"
+            label={text.members}
+            onPress={() => navigation.navigate('Members')}
+          />
+          <Menu
+            label={text.more}
+            icon="ellipsis-horizontal"
+            items={[
+              { label: text.storage, icon: 'server-outline', onPress: () => navigation.navigate('Storage') },
+              {
+                label: text.deletedChannels,
+                icon: 'trash-outline',
+                onPress: () => navigation.navigate('DeletedChannels'),
+              },
+            ]}
+          />
+        </>
+      )}
+    </Inline>
+  );
+
+  return (
+    <Screen
+      title={text.myCourses}
+      subtitle={user.institutionName}
+      leading={<Logo size={32} />}
+      actions={
+        <IconButton
+          icon="person-circle-outline"
+          size={26}
+          label={text.account}
+          onPress={() => navigation.navigate('Account')}
+        />
+      }
+    >
+      <List
+        query={courses}
+        items={courses.items}
+        gap="ms"
+        header={
+          <>
+            <Text variant="heading">{text.greeting(user.displayName)}</Text>
+            {tools}
+          </>
+        }
+        empty={{
+          icon: 'school-outline',
+          title: isAdmin ? text.firstCourse : text.noCourses,
+          message: isAdmin ? text.firstCourseHint : text.noCoursesHint,
+        }}
+        renderItem={(course) => (
+          <CourseCard
+            course={course}
+            teaching={!isAdmin && course.myRole === 'instructor'}
+            onPress={() => navigation.navigate('CourseHome', { courseId: course.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { authRoutes, type Session } from '@vlm/contract/auth';
+import { keepCache } from '../lib/cache';
+import { call } from '../lib/http';
+import { forgetLink } from '../lib/links';
+import type { Unsubscribe } from '../lib/listeners';
+import { onlineStore } from '../lib/online';
+import { saveSession, sessionStore } from '../lib/session';
+import { registerUserService, stopUserServices, wipeUserData } from '../lib/userData';
+import { followChanges } from './liveUpdates';
+import { pushChannel } from './push';
+import { socket } from './socket';
+
+let stops: Unsubscribe[] = [];
+
+registerUserService({
+  start(userId) {
+    const cache = keepCache(userId);
+    stops = [socket.close, followChanges(), pushChannel.register(), cache.stop];
+    socket.open();
+    return cache.restored;
+  },
+  stop() {
+    for (const stop of stops.splice(0)) stop();
+  },
+});
+
+export async function enterSession(session: Session): Promise<void> {
+  onlineStore.set(true);
+  await saveSession(session);
+}
+
+/** Signs out on this device, whether or not the server can be told, and removes the user's data from it. */
+export async function signOut(): Promise<void> {
+  const session = sessionStore.get();
+  if (!session) return;
+  call(authRoutes.signOut, { body: { refreshToken: session.refreshToken } }).catch(() => {});
+  stopUserServices();
+  forgetLink();
+  await saveSession(null);
+  await wipeUserData(session.user.id);
+}

@@ -1,0 +1,52 @@
+import 'react-native-gesture-handler/jestSetup';
+import { FakeSocket, server } from './server';
+import { files, rows, secrets } from './storage';
+
+jest.mock('expo/fetch', () => ({ fetch: require('./server').fetch }));
+jest.mock('@react-native-async-storage/async-storage', () => require('./storage').asyncStorage);
+jest.mock('expo-secure-store', () => require('./storage').secureStore);
+jest.mock('expo-file-system', () => require('./storage').fileSystem);
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+jest.mock('expo-linking', () => ({ createURL: () => 'vlm:///', getLinkingURL: jest.fn(() => null) }));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Nothing has a size under Jest, so a list would show no rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(900),
+    measureFirstChildLayout: box(900),
+    measureItemLayout: box(60),
+  };
+});
+
+// React Native's own mock never reports that it has closed.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { useEffect, useRef } = require('react');
+  function Modal({ visible = true, onDismiss, children }) {
+    const before = useRef(visible);
+    useEffect(() => {
+      if (before.current && !visible && require('react-native').Platform.OS === 'ios') onDismiss?.();
+      before.current = visible;
+    });
+    return visible ? children : null;
+  }
+  return { __esModule: true, default: Modal };
+});
+
+Object.assign(globalThis, { WebSocket: FakeSocket });
+
+beforeEach(() => {
+  server.reset();
+  for (const store of [rows, secrets, files]) store.clear();
+});
