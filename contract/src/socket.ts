@@ -23,7 +23,7 @@ export type ServerFrame =
   | { type: 'joined'; courseId: string }
   | { type: 'pong' }
   | { type: 'message'; message: ChatMessage }
-  | { type: 'deleted'; id: string; courseId: string }
+  | { type: 'deleted'; id: string; courseId: string; revision: number }
   | { type: 'notification'; notification: Notification }
   /** Topic `course` reaches every member; the others reach those who joined. `revoked`: drop what you hold of it. */
   | { type: 'changed'; courseId: string; topic: Topic; revoked?: true }

@@ -103,3 +103,13 @@ export async function membersOf({ db }: Context, courseId: string): Promise<stri
     .where('users.role', '=', 'admin');
   return (await enrolled.union(admins).execute()).map((row) => row.id);
 }
+
+/** False once the course is deleted. */
+export async function isActive({ db }: Context, courseId: string): Promise<boolean> {
+  const row = await db
+    .selectFrom('courses')
+    .select('deletedAt')
+    .where('id', '=', courseId)
+    .executeTakeFirst();
+  return row?.deletedAt === null;
+}

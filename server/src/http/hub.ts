@@ -1,49 +1,35 @@
+import type { ChatMessage } from '@vlm/contract/chat';
 import { closeUnauthorized, type ServerFrame } from '@vlm/contract/socket';
-import type { WebSocket } from 'ws';
 import type { LiveEvent } from '../adapters/events/events';
 import type { Context } from '../context';
 import { Refusal } from '../errors';
-import { type Caller, membersOf, requireCourse } from '../features/access';
+import { isActive, membersOf, requireCourse } from '../features/access';
 import { callerOf } from '../features/auth/service';
+import { changesBetween, latestRevision } from '../features/chat/service';
 import { notificationsOf } from '../features/notifications/service';
+import { Groups, type Peer, send } from './peers';
 
-export interface Peer {
-  socket: WebSocket;
-  caller: Caller;
-  rooms: Set<string>;
-}
-
-/** A client this far behind is dropped; it catches up over HTTP when it reconnects. */
-const MOST_BUFFERED_BYTES = 1024 * 1024;
-
-export function send(peers: Iterable<Peer>, frame: ServerFrame): void {
-  const data = Buffer.from(JSON.stringify(frame));
-  for (const { socket } of peers) {
-    if (socket.bufferedAmount > MOST_BUFFERED_BYTES) socket.terminate();
-    else socket.send(data, { binary: false });
-  }
-}
-
-class Groups extends Map<string, Set<Peer>> {
-  of = (key: string): Peer[] => [...(this.get(key) ?? [])];
-
-  put(key: string, peer: Peer): void {
-    this.set(key, (this.get(key) ?? new Set<Peer>()).add(peer));
-  }
-
-  take(key: string, peer: Peer): void {
-    if (this.get(key)?.delete(peer) && this.get(key)?.size === 0) this.delete(key);
-  }
-}
+type ChatEvent = Extract<LiveEvent, { type: 'chat' }>;
 
 const unlessRefused = (error: unknown): undefined => {
   if (!(error instanceof Refusal)) throw error;
 };
 
+function frameOf(message: ChatMessage): ServerFrame {
+  const { id, courseId, revision } = message;
+  return message.deleted ? { type: 'deleted', id, courseId, revision } : { type: 'message', message };
+}
+
 /** This node's open sockets, and which live events reach which of them. */
 export class Hub {
   private readonly users = new Groups();
   private readonly rooms = new Groups();
+  /** How far each room has been told of its chat. */
+  private readonly revisions = new Map<string, number>();
+  /** Chat events that wait for their turn. A later one of the same course joins the one that waits. */
+  private readonly waiting = new Map<string, ChatEvent>();
+  /** Counts the changes of access that are dealt with. */
+  private accessChanges = 0;
   private turn: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly ctx: Context) {}
@@ -59,15 +45,22 @@ export class Hub {
     this.users.put(peer.caller.id, peer);
   }
 
+  has = (peer: Peer): boolean => this.users.get(peer.caller.id)?.has(peer) ?? false;
+
   remove(peer: Peer): void {
     for (const courseId of peer.rooms) this.leave(peer, courseId);
     this.users.take(peer.caller.id, peer);
   }
 
-  join(peer: Peer, courseId: string): Promise<void> {
+  async join(peer: Peer, courseId: string): Promise<void> {
+    // Checked out of turn, so that a crowd that reconnects does not hold up delivery.
+    const checkedAt = this.accessChanges;
+    await requireCourse(this.ctx, peer.caller, courseId);
     return this.inTurn(async () => {
-      await requireCourse(this.ctx, peer.caller, courseId);
+      if (this.accessChanges !== checkedAt) await requireCourse(this.ctx, peer.caller, courseId);
+      const revision = this.revisions.get(courseId) ?? (await latestRevision(this.ctx, courseId));
       if (peer.socket.readyState !== peer.socket.OPEN) return;
+      this.revisions.set(courseId, revision);
       peer.rooms.add(courseId);
       this.rooms.put(courseId, peer);
       send([peer], { type: 'joined', courseId });
@@ -77,10 +70,20 @@ export class Hub {
   leave(peer: Peer, courseId: string): void {
     peer.rooms.delete(courseId);
     this.rooms.take(courseId, peer);
+    if (!this.rooms.has(courseId)) this.revisions.delete(courseId);
   }
 
-  hear = (event: LiveEvent): void => {
-    if (this.users.size === 0) return;
+  hear = (heard: LiveEvent): void => {
+    if (this.users.size === 0 || heard.type === 'work') return;
+    const event = { ...heard };
+    if (event.type === 'chat') {
+      const earlier = this.waiting.get(event.courseId);
+      if (earlier) return void (earlier.revision = Math.max(earlier.revision, event.revision));
+      this.waiting.set(event.courseId, event);
+    } else if (event.type === 'access' || event.type === 'account') {
+      // What is said from now on must not overtake this.
+      this.waiting.clear();
+    }
     this.inTurn(() => this.deliver(event)).catch((err: unknown) => {
       this.ctx.log.error({ err, event }, 'could not deliver a live event');
       this.restartAll();
@@ -89,11 +92,18 @@ export class Hub {
 
   /** Clients refetch when they reconnect, which makes up for any lost event. */
   private restartAll(): void {
-    for (const peers of this.users.values()) for (const { socket } of peers) socket.close(1012);
+    for (const peers of this.users.values()) for (const peer of peers) this.close(peer, 1012);
+  }
+
+  private close(peer: Peer, code: number): void {
+    this.remove(peer);
+    peer.socket.close(code);
   }
 
   private async deliver(event: LiveEvent): Promise<void> {
     switch (event.type) {
+      case 'chat':
+        return this.chatChanged(event);
       case 'changed':
         return send(this.rooms.of(event.courseId), event);
       case 'notified':
@@ -103,38 +113,59 @@ export class Hub {
         }
         return;
       case 'access':
-        return this.accessChanged(event.courseId, event.userId);
+        await this.accessChanged(event.courseId, event.userId);
+        return void this.accessChanges++;
       case 'account':
-        return this.accountChanged(event.userId);
+        await this.accountChanged(event.userId);
+        return void this.accessChanges++;
       case 'missed':
         return this.restartAll();
     }
   }
 
-  /** Tells peers who have the same access that the course changed, and takes them out of its room if it is gone. */
-  private async recheck(peers: Peer[], courseId: string): Promise<void> {
-    if (!peers[0]) return;
-    const allowed = await requireCourse(this.ctx, peers[0].caller, courseId).catch(unlessRefused);
+  /** Events of different nodes can arrive out of order, so this sends whatever the room lacks up to the event. */
+  private async chatChanged(event: ChatEvent): Promise<void> {
+    const { courseId, revision } = event;
+    if (this.waiting.get(courseId) === event) this.waiting.delete(courseId);
+    const told = this.revisions.get(courseId);
+    if (told === undefined || told >= revision) return;
+    this.revisions.set(courseId, revision);
+    const messages = await changesBetween(this.ctx, courseId, told, revision);
+    send(this.rooms.of(courseId), ...messages.map(frameOf));
+  }
+
+  private courseChanged(peers: Peer[], courseId: string, allowed: boolean): void {
     if (!allowed) for (const peer of peers) this.leave(peer, courseId);
     send(peers, { type: 'changed', courseId, topic: 'course', revoked: allowed ? undefined : true });
   }
 
+  private async recheck(peer: Peer, courseId: string): Promise<void> {
+    const access = await requireCourse(this.ctx, peer.caller, courseId).catch(unlessRefused);
+    this.courseChanged([peer], courseId, access !== undefined);
+  }
+
   private async accessChanged(courseId: string, userId?: string): Promise<void> {
-    const userIds = userId ? [userId] : await membersOf(this.ctx, courseId);
-    await this.recheck(userIds.flatMap(this.users.of), courseId);
+    if (userId) {
+      for (const peer of this.users.of(userId)) await this.recheck(peer, courseId);
+      return;
+    }
+    const members = new Set(await membersOf(this.ctx, courseId));
+    const active = await isActive(this.ctx, courseId);
+    const strangers = this.rooms.of(courseId).filter((peer) => !members.has(peer.caller.id));
+    this.courseChanged(strangers, courseId, false);
+    this.courseChanged([...members].flatMap(this.users.of), courseId, active);
   }
 
   private async accountChanged(userId: string): Promise<void> {
     for (const peer of this.users.of(userId)) {
       const caller = await callerOf(this.ctx, peer.caller.signInId).catch(unlessRefused);
       if (!caller) {
-        this.remove(peer);
-        peer.socket.close(closeUnauthorized);
+        this.close(peer, closeUnauthorized);
         continue;
       }
       peer.caller = caller;
       send([peer], { type: 'account' });
-      for (const courseId of peer.rooms) await this.recheck([peer], courseId);
+      for (const courseId of peer.rooms) await this.recheck(peer, courseId);
     }
   }
 }

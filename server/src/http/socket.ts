@@ -1,16 +1,20 @@
 import fastifyWebsocket from '@fastify/websocket';
 import { type ClientFrame, clientFrame, closeUnauthorized, socketPath } from '@vlm/contract/socket';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { RawData, WebSocket } from 'ws';
 import { z } from 'zod';
 import { SECOND } from '../adapters/clock';
 import type { Context } from '../context';
 import { invalid } from '../errors';
 import { authenticate } from '../features/auth/service';
+import { sendMessage } from '../features/chat/service';
 import { refusalOf } from './errors';
-import { Hub, type Peer, send } from './hub';
+import { Hub } from './hub';
+import { type Peer, send } from './peers';
 
 const HEARTBEAT_MS = 30 * SECOND;
+/** A client that is this many frames ahead of its answers is not read until they are given. */
+const MOST_UNANSWERED = 32;
 
 /** What an error frame repeats of the frame that it answers. */
 const frameIds = z.object({ id: z.string().optional(), courseId: z.string().optional() }).catch({});
@@ -51,6 +55,11 @@ export async function serveSocket(app: FastifyInstance, ctx: Context): Promise<v
         return hub.leave(peer, frame.courseId);
       case 'ping':
         return send([peer], { type: 'pong' });
+      case 'message': {
+        const { message, repeated } = await sendMessage(ctx, peer.caller, frame.courseId, frame);
+        // The room's copy is the sender's receipt. Where it gets none, it has one of its own.
+        if (repeated || !peer.rooms.has(frame.courseId)) send([peer], { type: 'message', message });
+      }
     }
   }
 
@@ -66,12 +75,15 @@ export async function serveSocket(app: FastifyInstance, ctx: Context): Promise<v
     }
   }
 
-  async function admit(socket: WebSocket, token: string | undefined): Promise<Peer | undefined> {
+  async function admit(socket: WebSocket, request: FastifyRequest): Promise<Peer | undefined> {
     try {
-      const peer = { socket, caller: await authenticate(ctx, token), rooms: new Set<string>() };
+      const caller = await authenticate(
+        ctx,
+        request.headers['sec-websocket-protocol']?.split(',')[1]?.trim(),
+      );
+      const peer = { socket, wire: request.socket, caller, rooms: new Set<string>() };
       if (socket.readyState !== socket.OPEN) return undefined;
       hub.add(peer);
-      socket.on('close', () => hub.remove(peer));
       return peer;
     } catch (error) {
       // A browser cannot read the status of a refused handshake, but it can read a close code.
@@ -81,11 +93,20 @@ export async function serveSocket(app: FastifyInstance, ctx: Context): Promise<v
   }
 
   app.get(socketPath, { websocket: true, schema: { hide: true } }, (socket, request) => {
-    const admitted = admit(socket, request.headers['sec-websocket-protocol']?.split(',')[1]?.trim());
+    const admitted = admit(socket, request);
+    let unanswered = 0;
     let turn: Promise<unknown> = admitted;
+    // Frames that came before the close are still acted on.
+    socket.on('close', () => void turn.then(() => admitted).then((peer) => peer && hub.remove(peer)));
     socket.on('pong', () => silent.delete(socket));
     socket.on('message', (data) => {
-      turn = turn.then(() => admitted).then((peer) => peer && answer(peer, data));
+      if (++unanswered > MOST_UNANSWERED) socket.pause();
+      turn = turn.then(async () => {
+        const peer = await admitted;
+        // A sign-in that has ended says nothing more, even if its client ignores the close.
+        if (peer && hub.has(peer)) await answer(peer, data);
+        if (--unanswered === 0) socket.resume();
+      });
     });
   });
 }

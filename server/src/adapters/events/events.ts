@@ -11,7 +11,7 @@ export type LiveEvent =
   | { type: 'changed'; courseId: string; topic: Exclude<Topic, 'course'> }
   | { type: 'notified'; noticeId: string }
   /** A chat message was sent or deleted. */
-  | { type: 'chat'; courseId: string; id: string }
+  | { type: 'chat'; courseId: string; revision: number }
   /** Events may have been lost: forget whatever they would have invalidated. */
   | { type: 'missed' };
 
