@@ -1,0 +1,39 @@
+import type { Context } from '../../context';
+import type { AttemptRow, QuizRow } from '../../db/tables/assessment';
+import { notFound } from '../../errors';
+import { type Access, type Caller, requireInCourse } from '../access';
+import { findAttempt } from './attemptQueries';
+
+export const feature = 'quizzesEnabled';
+
+/** The caller's access to a quiz, given the result of looking it up. To a student a draft is not there. */
+export async function requireQuiz(
+  ctx: Context,
+  caller: Caller,
+  found: QuizRow | undefined,
+  teach = false,
+): Promise<Access & { row: QuizRow }> {
+  const isDraft = found?.state === 'draft';
+  const access = await requireInCourse(ctx, caller, found, { feature, teach: teach && !isDraft });
+  if (isDraft && !access.teaches) throw notFound();
+  return access;
+}
+
+/** An attempt that the caller may `take` (their own), `read` (also as an instructor) or `mark`. */
+export async function requireAttempt(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  action: 'take' | 'read' | 'mark',
+): Promise<Access & { row: AttemptRow }> {
+  const found = await findAttempt(ctx.db, id);
+  const access = await requireInCourse(ctx, caller, found, { feature, teach: action === 'mark' });
+  if (access.row.userId !== caller.id && (action === 'take' || !access.teaches)) throw notFound();
+  return access;
+}
+
+/** A row that was there a moment ago, unless another request has deleted it since. */
+export function stillThere<Row>(row: Row | undefined): Row {
+  if (!row) throw notFound();
+  return row;
+}

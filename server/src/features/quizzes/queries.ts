@@ -1,0 +1,74 @@
+import type { Page, PageQuery } from '@vlm/contract/common';
+import { PostgresAdapter } from 'kysely';
+import { paginate } from '../../db/paging';
+import type { Db } from '../../db/tables';
+import type { QuestionRow, QuizRow } from '../../db/tables/assessment';
+
+export type StoredQuestion = Omit<QuestionRow, 'options' | 'correct'> & {
+  options: string[];
+  correct: string[];
+};
+
+const readQuestion = (row: QuestionRow): StoredQuestion => ({
+  ...row,
+  options: JSON.parse(row.options),
+  correct: JSON.parse(row.correct),
+});
+
+const byId = (db: Db, id: string) => db.selectFrom('quizzes').selectAll().where('id', '=', id);
+
+export const findQuiz = (db: Db, id: string): Promise<QuizRow | undefined> => byId(db, id).executeTakeFirst();
+
+/**
+ * The quiz, held until the transaction ends: `shared` among students who start it, or `alone` by whoever changes it.
+ * SQLite runs one transaction at a time, and has no row locks.
+ */
+export function holdQuiz(db: Db, id: string, how: 'shared' | 'alone'): Promise<QuizRow | undefined> {
+  if (!(db.getExecutor().adapter instanceof PostgresAdapter)) return findQuiz(db, id);
+  return (how === 'shared' ? byId(db, id).forShare() : byId(db, id).forUpdate()).executeTakeFirst();
+}
+
+export function pageQuizzes(
+  db: Db,
+  courseId: string,
+  withDrafts: boolean,
+  page: PageQuery,
+): Promise<Page<QuizRow>> {
+  const query = db
+    .selectFrom('quizzes')
+    .selectAll()
+    .where('courseId', '=', courseId)
+    .$if(!withDrafts, (all) => all.where('state', '!=', 'draft'));
+  return paginate(query, page, ['closesAt', 'id'], 'desc');
+}
+
+export async function insertQuiz(db: Db, quiz: QuizRow): Promise<void> {
+  await db.insertInto('quizzes').values(quiz).execute();
+}
+
+export const updateQuiz = (db: Db, id: string, changes: Partial<QuizRow>): Promise<QuizRow> =>
+  db.updateTable('quizzes').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+
+export async function deleteQuiz(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('quizzes').where('id', '=', id).execute();
+}
+
+export const questionsOf = async (db: Db, quizId: string): Promise<StoredQuestion[]> =>
+  (
+    await db.selectFrom('questions').selectAll().where('quizId', '=', quizId).orderBy('position').execute()
+  ).map(readQuestion);
+
+export async function findQuestion(db: Db, quizId: string, id: string): Promise<StoredQuestion | undefined> {
+  const row = await db.selectFrom('questions').selectAll().where('id', '=', id).executeTakeFirst();
+  return row?.quizId === quizId ? readQuestion(row) : undefined;
+}
+
+export async function replaceQuestions(db: Db, quizId: string, questions: StoredQuestion[]): Promise<void> {
+  const rows = questions.map((question) => ({
+    ...question,
+    options: JSON.stringify(question.options),
+    correct: JSON.stringify(question.correct),
+  }));
+  await db.deleteFrom('questions').where('quizId', '=', quizId).execute();
+  await db.insertInto('questions').values(rows).execute();
+}
