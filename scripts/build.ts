@@ -54,6 +54,8 @@ async function buildWeb(): Promise<void> {
     'app/App.tsx',
     'app/index.ts',
     'app/app.json',
+    'app/metro.config.js',
+    'app/babel.config.js',
   ];
   const hash = createHash('sha256');
   for (const path of inputs.flatMap((input) => filesIn(join(root, input))))

@@ -11,6 +11,6 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
     const path = request.params['*'];
     // The export puts a hash of the content in the name of everything in these folders.
     if (/^(_expo|assets)\//.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
-    return reply.sendFile(path === 'favicon.ico' ? path : 'index.html');
+    return reply.sendFile(['favicon.ico', 'service-worker.js'].includes(path) ? path : 'index.html');
   });
 }
