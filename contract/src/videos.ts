@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, pageOf, pageQuery, text, timestamp } from './common';
 import { limits } from './limits';
-import { defineRoutes } from './route';
+import { defineRoutes, type Route } from './route';
 import { track } from './subtitles';
 
 export const videoTitle = text('Title', limits.title);
@@ -17,6 +17,7 @@ export const video = z.object({
   state: z.enum(['uploading', 'processing', 'ready', 'failed']),
   /** How far processing is, from 0 to 1. */
   processingProgress: z.number(),
+  /** Why it failed or, while it is processing, what it is waiting for. */
   error: z.string().nullable(),
   /** Whether the video or its subtitle file made it fail. */
   errorSource: z.enum(['video', 'subtitles']).nullable(),
@@ -70,3 +71,11 @@ export const videoRoutes = defineRoutes({
     body: watchProgress.partial({ completed: true }),
   },
 });
+
+/** Players fetch this themselves, by the links in a video. A link that is out of date gets 403 `link_expired`. */
+export const mediaRoute = {
+  method: 'GET',
+  path: '/media/:token/:name',
+  summary: "A video's playlists, renditions and poster, behind a signed link",
+  open: true,
+} as const satisfies Route;
