@@ -146,12 +146,15 @@ export const listedQuiz = z.object({
   state: z.enum(['draft', 'published', 'closed', 'released']),
   questionCount: z.int(),
   maxPoints: z.number(),
-  myAttempts: z.array(attemptSummary),
+  attemptsUsed: z.int(),
+  /** The deadline of the caller's running attempt. */
+  runningUntil: timestamp.nullable(),
 });
 export type ListedQuiz = z.output<typeof listedQuiz>;
 
 /** `questions` and `counts` are for instructors only. */
 export const quiz = listedQuiz.extend({
+  myAttempts: z.array(attemptSummary),
   questions: z.array(question).optional(),
   counts: z.object({ inProgress: z.int(), submitted: z.int(), graded: z.int() }).optional(),
 });

@@ -14,7 +14,7 @@ import * as attempts from './attemptQueries';
 import { endAttempts } from './ending';
 import { feature, requireQuiz } from './guards';
 import * as queries from './queries';
-import { toListedQuiz, toQuestion } from './views';
+import { toListedQuiz, toQuestion, toSummary } from './views';
 
 const toColumns = (fields: QuizFields): Omit<QuizRow, 'id' | 'courseId' | 'state'> => ({
   title: fields.title,
@@ -41,11 +41,15 @@ const saveQuestions = (tx: Context, quizId: string, { questions }: QuizFields): 
 
 async function readQuiz(ctx: Context, caller: Caller, quiz: QuizRow, teaches: boolean): Promise<Quiz> {
   const viewer = { teaches, now: ctx.clock.now() };
-  const listed = toListedQuiz(quiz, await attempts.attemptsOfUser(ctx.db, caller.id, [quiz.id]), viewer);
-  if (!teaches) return listed;
+  const mine = await attempts.attemptsOfUser(ctx.db, caller.id, [quiz.id]);
+  const shared = {
+    ...toListedQuiz(quiz, mine, viewer),
+    myAttempts: mine.map((attempt) => toSummary(quiz, attempt, viewer)),
+  };
+  if (!teaches) return shared;
   const questions = await queries.questionsOf(ctx.db, quiz.id);
   return {
-    ...listed,
+    ...shared,
     questions: questions.map((question) => toQuestion(quiz, question, viewer)),
     counts: await attempts.countAttempts(ctx.db, quiz.id),
   };

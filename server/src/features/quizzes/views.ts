@@ -65,14 +65,14 @@ export function toAttempt(
 
 export function toListedQuiz(quiz: QuizRow, myAttempts: AttemptRow[], viewer: Viewer): ListedQuiz {
   const { maxMilli, ...fields } = quiz;
+  const used = myAttempts.filter((attempt) => attempt.quizId === quiz.id);
   return {
     ...fields,
     opensAt: iso(quiz.opensAt),
     closesAt: iso(quiz.closesAt),
     state: quiz.state === 'published' && quiz.closesAt <= viewer.now ? 'closed' : quiz.state,
     maxPoints: fromMilli(maxMilli),
-    myAttempts: myAttempts
-      .filter((attempt) => attempt.quizId === quiz.id)
-      .map((attempt) => toSummary(quiz, attempt, viewer)),
+    attemptsUsed: used.length,
+    runningUntil: iso(used.find((attempt) => isRunning(attempt, viewer.now))?.deadline ?? null),
   };
 }
