@@ -45,20 +45,21 @@ function readFragment(moof: Buffer, offset: number, timescale: number): Fragment
   const stride = bytesOf(trun, 0x100, 0x200, 0x400, 0x800);
   const samples = trun.readUInt32BE(4);
   let decoded = tfdt[0] === 1 ? Number(tfdt.readBigInt64BE(4)) : tfdt.readUInt32BE(4);
-  let [start, earliest, end, longest] = [decoded, Infinity, 0, 0];
+  let [start, earliest, latest, duration, longest] = [decoded, Infinity, 0, 0, 0];
   for (let sample = 0, at = 8 + bytesOf(trun, 0x1, 0x4); sample < samples; sample++, at += stride) {
-    const duration = timed ? trun.readUInt32BE(at) : usual;
+    duration = timed ? trun.readUInt32BE(at) : usual;
     const shown = decoded + (reordered && trun.readInt32BE(at + stride - 4));
     if (sample === 0) start = shown;
     earliest = Math.min(earliest, shown);
-    end = Math.max(end, shown + duration);
+    latest = Math.max(latest, shown);
     longest = Math.max(longest, duration);
     decoded += duration;
   }
   return {
     offset,
     start: start / timescale,
-    end: end / timescale,
+    // Durations go with the order of decoding, so the last one belongs to whichever sample is shown last.
+    end: (latest + duration) / timescale,
     samples,
     longestSample: longest / timescale,
     closed: earliest >= start,

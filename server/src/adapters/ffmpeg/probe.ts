@@ -19,6 +19,8 @@ interface Stream extends Extent {
 /** The size is as shown: after rotation, in square pixels. */
 export interface Picture extends Stream, Size {
   fps: number;
+  /** It has few frames, as when a recorder skips those that repeat. */
+  sparse: boolean;
   interlaced: boolean;
   hdr?: 'pq' | 'hlg';
   matrix: 'bt709' | 'smpte170m' | 'bt2020nc';
@@ -78,13 +80,17 @@ function pictureOf(stream: StreamReport, extent: Extent): Picture {
   const stored = { width: Math.round(width * aspect), height };
   const interlaced = ['tt', 'bb', 'tb', 'bt'].includes(stream.field_order);
   const hdr = ({ smpte2084: 'pq', 'arib-std-b67': 'hlg' } as const)[stream.color_transfer];
+  // A rate in the thousands is the container's clock, given for want of a frame rate.
+  const rate = [stream.avg_frame_rate, stream.r_frame_rate].find((given) => given && given <= 240) ?? 30;
+  const sparse = rate < 8;
   const isSd = ['bt470bg', 'smpte170m'].includes(space) || (space !== 'bt709' && height < 720);
   return {
     ...extent,
     ...(Math.abs(rotation) % 180 === 90 ? { width: stored.height, height: stored.width } : stored),
     index: stream.index,
-    // A rate in the thousands is the container's clock, given for want of a frame rate.
-    fps: [stream.avg_frame_rate, stream.r_frame_rate].find((rate) => rate && rate <= 240) ?? 30,
+    // What moves between a recorder's pauses needs the rate at which it records, not the average.
+    fps: sparse ? Math.min(30, Math.max(5, stream.r_frame_rate ?? 0)) : rate,
+    sparse,
     interlaced,
     hdr,
     matrix: hdr || space.startsWith('bt2020') ? 'bt2020nc' : isSd ? 'smpte170m' : 'bt709',

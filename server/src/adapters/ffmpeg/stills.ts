@@ -54,7 +54,7 @@ function looksLikeScreen(frames: Buffer): boolean {
 /** Judges by a moment at each of `places` evenly spread places. */
 export async function footageOf(ffmpeg: Ffmpeg, source: Source, places: number): Promise<Footage> {
   const { picture } = source;
-  if (!picture || picture.fps < 8) return 'slides';
+  if (!picture || picture.sparse) return 'slides';
   const sample = (place: number): Promise<Buffer> =>
     ffmpeg
       .run([

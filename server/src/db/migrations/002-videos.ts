@@ -34,7 +34,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('fps', 'double precision', required)
     .addColumn('bitsPerSec', 'integer', required)
     .addColumn('peakBitsPerSec', 'integer', required)
-    .addColumn('copied', 'integer', required)
+    .addColumn('interim', 'integer', required)
     .addColumn('playlist', 'text', required)
     .addColumn('retiredAt', 'bigint')
     .execute();

@@ -34,8 +34,8 @@ export interface RenditionRow {
   fps: number;
   bitsPerSec: number;
   peakBitsPerSec: number;
-  /** Its packets are the source's own. */
-  copied: Flag;
+  /** It was made to be quick, and the ladder is to replace it. */
+  interim: Flag;
   playlist: string;
   /** When a better one took its place. It is kept for a while after, for those who are watching it. */
   retiredAt: number | null;

@@ -37,11 +37,8 @@ const plans: Record<Footage, Plan> = {
 };
 
 /** The source's rate divided by a whole number, so that motion stays even. */
-function rateOf({ fps }: Picture, maxFps: number): number {
-  // A low average means a recorder that skips repeated frames, and what moves between its pauses needs the full rate.
-  if (fps < 8) return maxFps;
-  return Number((fps / Math.ceil(fps / maxFps - 0.05)).toFixed(5));
-}
+const rateOf = ({ fps }: Picture, maxFps: number): number =>
+  Number((fps / Math.ceil(fps / maxFps - 0.05)).toFixed(5));
 
 const rungOf = (picture: Picture, { lines, maxFps, ...quality }: Step): Rung => ({
   ...fit(picture, lines),

@@ -23,8 +23,6 @@ const FIRST_NICENESS = 5;
 const LADDER_NICENESS = 19;
 const PROGRESS_EVERY_MS = 2 * SECOND;
 const MAX_KILLS = 3;
-/** Richer sound would leave no room for a picture on a slow line. */
-const MAX_SOUND_BITS_PER_SEC = 140_000;
 
 const killsOf = perServer(() => new LRUCache<string, number>({ max: 1000 }));
 
@@ -125,11 +123,11 @@ async function buildLadder(ctx: Context, id: string, shop: Attempt): Promise<voi
   const retired: string[] = [];
   if (picture && first) {
     const footage = await footageOf(shop.ffmpeg, shop.source, 5);
-    const encoding = ladderOf(picture, footage, first.copied ? first : undefined);
+    const encoding = ladderOf(picture, footage, first.interim ? undefined : first);
     for (const made of await makePictures(shop, picture, encoding)) added.push(await shop.store(made));
     if (encoding.keyframes !== 'source') retired.push(first.id);
   }
-  if (sound && before.sound?.copied && before.sound.bitsPerSec > MAX_SOUND_BITS_PER_SEC) {
+  if (sound && before.sound?.interim) {
     added.push(await shop.store(await makeSound(shop, sound)));
     retired.push(before.sound.id);
   }

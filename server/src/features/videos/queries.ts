@@ -84,7 +84,7 @@ export const renditionsOf = (db: Db, videoId: string): Promise<Rendition[]> =>
   db
     .selectFrom('renditions')
     .select(['id', 'videoId', 'kind', 'storageKey', 'sizeBytes', 'codec', 'width', 'height', 'fps'])
-    .select(['bitsPerSec', 'peakBitsPerSec', 'copied', 'retiredAt'])
+    .select(['bitsPerSec', 'peakBitsPerSec', 'interim', 'retiredAt'])
     .where('videoId', '=', videoId)
     .execute();
 

@@ -29,10 +29,14 @@ const MAX_COPY_BITS_PER_SEC = 8_500_000;
 const MAX_COPY_KEYFRAME_SEC = 12.5;
 /** A copy is moved to start at zero. Up to this much, nobody sees that sound and picture have parted. */
 const MAX_SHIFT_SEC = 0.1;
+/** Rungs that play beside a copy share its frames' times, which must then be fairly even. */
+const MAX_LASTING_FRAME_SEC = 0.25;
+/** Richer sound would leave no room for a picture on a slow line. */
+const MAX_LASTING_SOUND_BITS_PER_SEC = 140_000;
 
 const endOf = ({ fragments }: FragmentedFile): number => fragments.at(-1)?.end ?? 0;
 
-function describe(path: string, file: FragmentedFile, copied: boolean, size?: Size): Made {
+function describe(path: string, file: FragmentedFile, interim: boolean, size?: Size): Made {
   const id = randomBytes(8).toString('hex');
   const segments = segmentsOf(file);
   const rates = segments.map(({ bytes, seconds }) => (8 * bytes) / Math.max(seconds, 2));
@@ -48,20 +52,25 @@ function describe(path: string, file: FragmentedFile, copied: boolean, size?: Si
     fps: size ? file.fragments.reduce((sum, { samples }) => sum + samples, 0) / endOf(file) : 0,
     bitsPerSec: Math.round(bitsPerSec),
     peakBitsPerSec: Math.round(Math.max(bitsPerSec, ...rates)),
-    copied: flag(copied),
+    interim: flag(interim),
     playlist: mediaPlaylist(id, segments),
   };
 }
 
 /** ffmpeg reports success for a file that it could read only part of. */
-async function encoded({ source, folder }: Workshop, name: string, size?: Size): Promise<Made> {
+async function encoded(
+  { source, folder }: Workshop,
+  name: string,
+  size?: Size,
+  interim = false,
+): Promise<Made> {
   const path = join(folder, name);
   const file = await readFragments(path);
   if (file.fragments.length === 0 || endOf(file) < source.durationSec - 2) {
     const part = size ? 'picture' : 'sound';
     throw new BadMedia(`The ${part} in this file is damaged, and cannot be read to its end.`);
   }
-  return describe(path, file, false, size);
+  return describe(path, file, interim, size);
 }
 
 /** The stream with its own packets, if every player can start, seek and finish it that way. */
@@ -87,7 +96,11 @@ export async function tryCopy(
     // Browsers skip over a hole in the sound, which puts it ahead of the picture.
     picture ? closed && end - start <= MAX_COPY_KEYFRAME_SEC : longestSample <= 2 * MAX_SHIFT_SEC,
   );
-  return isWhole && plays ? describe(join(folder, name), file, true, picture) : undefined;
+  if (!isWhole || !plays) return undefined;
+  const interim = picture
+    ? file.fragments.some(({ longestSample }) => longestSample > MAX_LASTING_FRAME_SEC)
+    : (8 * file.sizeBytes) / endOf(file) > MAX_LASTING_SOUND_BITS_PER_SEC;
+  return describe(join(folder, name), file, interim, picture);
 }
 
 export async function makeSound(shop: Workshop, sound: Sound, onProgress?: OnProgress): Promise<Made> {
@@ -102,5 +115,5 @@ export async function makePictures(
   onProgress?: OnProgress,
 ): Promise<Made[]> {
   if (encoding.rungs.length > 0) await encodePicture(shop.ffmpeg, shop.source, picture, encoding, onProgress);
-  return Promise.all(encoding.rungs.map((rung) => encoded(shop, rung.file, rung)));
+  return Promise.all(encoding.rungs.map((rung) => encoded(shop, rung.file, rung, encoding.draft)));
 }

@@ -18,10 +18,10 @@ export interface Attempt extends Workshop {
   all: typeof Promise.all;
 }
 
-/** Removes what an attempt stored that no row names: all of it after a failure, and what a crash left behind. */
-async function sweep(ctx: Context, { id, courseId }: VideoRow, stage: string, folder: string): Promise<void> {
+/** Removes what this attempt, or one that crashed, stored and no row names. */
+async function sweep(ctx: Context, { id, stage }: VideoRow, folder: string): Promise<void> {
   const video = await queries.findVideo(ctx.db, id);
-  if (!video) return ctx.storage.remove(videoFolder(courseId, id));
+  if (!video) return discard(ctx, folder);
   // Another worker may still be at this stage, with objects that it has yet to name.
   if (video.stage === stage) return;
   const named = [video.posterKey, ...(await queries.renditionsOf(ctx.db, id)).map((row) => row.storageKey)];
@@ -74,6 +74,6 @@ export async function attempt(
     unsubscribe();
     signal.removeEventListener('abort', stop);
     await rm(folder, { recursive: true, force: true });
-    await sweep(ctx, video, stage, storageFolder);
+    await sweep(ctx, video, storageFolder);
   }
 }
