@@ -7,6 +7,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import manifest from '../package.json';
 import { root, run } from './programs';
+import { writeServiceWorker } from './serviceWorker';
 
 const dist = join(root, 'dist');
 const web = join(dist, 'web');
@@ -54,6 +55,7 @@ async function buildWeb(): Promise<void> {
     'app/App.tsx',
     'app/index.ts',
     'app/app.json',
+    'app/service-worker.js',
     'app/metro.config.js',
     'app/babel.config.js',
   ];
@@ -71,6 +73,7 @@ async function buildWeb(): Promise<void> {
     env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
+  await writeServiceWorker(web, filesIn(web));
   await Promise.all(
     filesIn(web)
       .filter((path) => /\.(js|css|ttf)$/.test(path))

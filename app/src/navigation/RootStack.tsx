@@ -7,6 +7,7 @@ import { useIsSignedIn } from '../contexts/session';
 import { showSnack } from '../lib/feedback';
 import { navigationTheme } from '../lib/themes';
 import { AccountScreen } from '../screens/AccountScreen';
+import { AnnouncementsScreen } from '../screens/AnnouncementsScreen';
 import { ChannelEditorScreen } from '../screens/ChannelEditorScreen';
 import { DeletedChannelsScreen } from '../screens/DeletedChannelsScreen';
 import { InviteScreen } from '../screens/InviteScreen';
@@ -29,6 +30,7 @@ import { StorageScreen } from '../screens/StorageScreen';
 import { SubtitlesScreen } from '../screens/SubtitlesScreen';
 import { ThreadScreen } from '../screens/ThreadScreen';
 import { ThreadEditorScreen } from '../screens/ThreadEditorScreen';
+import { UnsentScreen } from '../screens/UnsentScreen';
 import { UploadScreen } from '../screens/UploadScreen';
 import { courseLost } from '../services/liveUpdates';
 import { socket } from '../services/socket';
@@ -54,6 +56,8 @@ const signedInScreens = (
     <Stack.Screen name="Subtitles" component={SubtitlesScreen} />
     <Stack.Screen name="Upload" component={UploadScreen} />
     <Stack.Screen name="Thread" component={ThreadScreen} />
+    <Stack.Screen name="Announcements" component={AnnouncementsScreen} />
+    <Stack.Screen name="Unsent" component={UnsentScreen} />
     <Stack.Screen name="Note" component={NoteScreen} />
     <Stack.Screen name="Quiz" component={QuizScreen} />
     <Stack.Screen name="QuizResult" component={QuizResultScreen} />

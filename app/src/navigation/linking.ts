@@ -41,6 +41,8 @@ const signedIn: Config = {
     Upload: 'courses/:courseId/upload',
     Thread: 'threads/:threadId',
     ThreadEditor: 'courses/:courseId/new-thread',
+    Announcements: 'courses/:courseId/announcements',
+    Unsent: 'unsent',
     Note: 'courses/:courseId/notes/:noteId',
     NoteEditor: { path: 'courses/:courseId/note-editor', parse: { atSec: wholeNumber } },
     Quiz: 'quizzes/:quizId',

@@ -27,7 +27,9 @@ export type StackParams = {
   Upload: { courseId: string };
 
   Thread: { threadId: string };
-  ThreadEditor: { courseId: string };
+  ThreadEditor: { courseId: string; announce?: boolean };
+  Announcements: { courseId: string };
+  Unsent: undefined;
   Note: { courseId: string; noteId: string };
   NoteEditor: { courseId: string; noteId?: string; videoId?: string; atSec?: number };
 

@@ -1,7 +1,67 @@
+import type { Note } from '@vlm/contract/notes';
 import type { ReactElement } from 'react';
-import { Screen } from '../components/ui';
+import { Refusal } from '../components/discussion/Delivery';
+import { Markdown } from '../components/discussion/Markdown';
+import { NoteByline } from '../components/discussion/NoteByline';
+import { Card, IconButton, QueryView, Row, Screen } from '../components/ui';
+import { noteText as text } from '../constants/discussion';
+import { useSession } from '../contexts/session';
+import { useCourse } from '../hooks/courses';
+import { deleteNote, useNote } from '../hooks/notes';
+import { draftActions, report } from '../hooks/outbox';
+import { confirm } from '../lib/feedback';
 import type { ScreenProps } from '../navigation/routes';
+import { PlayFromNote } from './PlayFromNote';
 
-export function NoteScreen(_props: ScreenProps<'Note'>): ReactElement {
-  return <Screen title="Note" />;
+export function NoteScreen({ route, navigation }: ScreenProps<'Note'>): ReactElement {
+  const { courseId, noteId } = route.params;
+  const { user } = useSession();
+  const course = useCourse(courseId).data;
+  const query = useNote(courseId, noteId);
+  const own = query.data?.ownerId === user.id ? query.data : undefined;
+
+  async function remove(note: Note): Promise<void> {
+    if (await confirm(text.confirmRemoval)) await deleteNote(note).then(navigation.goBack, report);
+  }
+
+  const actions = own && (
+    <>
+      <IconButton
+        icon="create-outline"
+        label={text.edit}
+        onPress={() => navigation.navigate('NoteEditor', { courseId, noteId })}
+      />
+      <IconButton icon="trash-outline" label={text.remove} onPress={() => remove(own)} />
+    </>
+  );
+
+  return (
+    <Screen
+      scroll
+      title={text.note}
+      subtitle={course?.name}
+      home={{ courseId, tab: 'Notes' }}
+      actions={actions}
+    >
+      <QueryView query={query}>
+        {(note) => (
+          <>
+            <Refusal write={note.queued} actions={draftActions} />
+            <Card title={note.title}>
+              <NoteByline note={note} marksShared={!!own && !!course?.settings.notesSharingEnabled} />
+              {note.videoId && (
+                <Row
+                  inset
+                  icon="videocam"
+                  title={note.videoTitle ?? text.linkedVideo}
+                  actions={<PlayFromNote note={note} />}
+                />
+              )}
+              <Markdown source={note.body} />
+            </Card>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,0 +1,118 @@
+import { formatCount } from '../lib/format';
+
+const undoable = 'It is removed for everyone, and this cannot be undone.';
+
+export const chatText = {
+  composer: 'Message',
+  send: 'Send',
+  emptyTitle: 'No messages yet',
+  emptyHint: 'Ask a question or say hello to the class.',
+  earlier: 'Show earlier messages',
+  deleted: 'This message was deleted.',
+  remove: (author: string): string => `Delete the message from ${author}`,
+  confirmRemoval: { title: 'Delete this message?', message: undoable, action: 'Delete', danger: true },
+} as const;
+
+export const boardText = {
+  newThread: 'New thread',
+  newAnnouncement: 'New announcement',
+  announcement: 'Announcement',
+  announcements: 'Announcements',
+  all: 'All',
+  allAnnouncements: 'All announcements',
+  noAnnouncements: 'No announcements yet',
+  thread: 'Thread',
+  pinned: 'Pinned',
+  emptyTitle: 'No threads yet',
+  emptyHint: 'Start one with a question or a topic to discuss.',
+  instructorsOnly: 'Only instructors can post on this board.',
+  title: 'Title',
+  body: 'Body',
+  post: 'Post',
+  pin: 'Pin to the top',
+  unpin: 'Unpin',
+  announce: 'Mark as announcement',
+  announceHint: 'Shows at the top of the course, and notifies its members.',
+  unannounce: 'Unmark as announcement',
+  actions: 'Thread actions',
+  remove: 'Remove thread',
+  confirmRemoval: {
+    title: 'Remove this thread?',
+    message: 'It is removed for everyone, with its replies, and this cannot be undone.',
+    action: 'Remove',
+    danger: true,
+  },
+  replies: (count: number): string => formatCount(count, 'reply', 'replies'),
+  noReplies: 'No replies yet',
+  composer: 'Reply',
+  send: 'Post reply',
+  removeReply: (author: string): string => `Remove the reply from ${author}`,
+  confirmReplyRemoval: { title: 'Remove this reply?', message: undoable, action: 'Remove', danger: true },
+} as const;
+
+export const noteText = {
+  scopes: { mine: 'My notes', shared: 'Shared with me' },
+  empty: {
+    mine: { title: 'No notes yet', message: 'Write one here, or from a moment in a video.' },
+    shared: { title: 'Nothing shared yet', message: 'Notes that others share with the course appear here.' },
+  },
+  sharingOff: 'Sharing notes is switched off in this course.',
+  sharingOffHint: 'Until it is back on, only you can see your notes.',
+  note: 'Note',
+  newNote: 'New note',
+  edit: 'Edit note',
+  remove: 'Delete note',
+  confirmRemoval: {
+    title: 'Delete this note?',
+    message: 'This cannot be undone.',
+    action: 'Delete',
+    danger: true,
+  },
+  notYours: 'Only its owner can edit a note.',
+  title: 'Title',
+  body: 'Body',
+  bodyHint: 'Markdown works: **bold**, *italic*, # heading, - list, [link](https://…).',
+  video: 'Video',
+  noVideo: 'No video',
+  linkedVideo: 'Linked video',
+  time: 'Time in the video',
+  timePlaceholder: '00:00',
+  badTime: 'Enter a time such as 01:05 or 1:03:12.',
+  sharing: 'Sharing',
+  visibility: {
+    private: { label: 'Private', hint: 'Only you can read it.' },
+    course: { label: 'Course', hint: 'Everyone in the course can read it. Only you can edit it.' },
+  },
+  shared: 'Shared',
+  play: 'Play',
+  playFrom: (clock: string): string => `Play from ${clock}`,
+  queued: 'Saved on this device. It is sent when you are back online.',
+  keptBoth: (title: string): string =>
+    `This note was also edited elsewhere. Your text is kept as “${title}”.`,
+} as const;
+
+export const outboxText = {
+  pending: 'Pending',
+  notSent: 'Not sent',
+  copy: 'Copy text',
+  copied: 'Copied.',
+  discard: 'Discard',
+  confirmDiscard: {
+    title: 'Discard this draft?',
+    message: 'It was never sent, so its text will be gone.',
+    action: 'Discard',
+    danger: true,
+  },
+  noRoom: 'This device has no room left to keep that. Free some space and try again.',
+  title: 'Unsent drafts',
+  refused: (count: number): string => `${formatCount(count, 'draft')} could not be sent.`,
+  review: 'Review',
+  empty: 'Everything is sent',
+  kinds: {
+    message: 'Chat message',
+    thread: 'Thread',
+    reply: 'Reply',
+    note: 'Note',
+    noteRemoval: 'Deleting a note',
+  },
+} as const;

@@ -1,0 +1,9 @@
+import type { Unsubscribe } from './listeners';
+
+export function watchOtherTabs(prefix: string, listener: () => void): Unsubscribe {
+  const onStorage = ({ key }: StorageEvent): void => {
+    if (key === null || key.startsWith(prefix)) listener();
+  };
+  addEventListener('storage', onStorage);
+  return () => removeEventListener('storage', onStorage);
+}
