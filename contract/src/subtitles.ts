@@ -26,8 +26,14 @@ export const searchHit = z.object({
   videoTitle: z.string(),
   startMs: z.int(),
   text: z.string(),
+  lang: z.string(),
+  /** The parts of `text` that matched, each a start and an end in UTF-16 units. */
+  matches: z.array(z.tuple([z.int(), z.int()])),
 });
 export type SearchHit = z.output<typeof searchHit>;
+
+export const subtitleFormat = z.enum(['vtt', 'srt'], 'The format must be vtt or srt.');
+export type SubtitleFormat = z.output<typeof subtitleFormat>;
 
 export const subtitleRoutes = defineRoutes({
   put: {
@@ -37,6 +43,19 @@ export const subtitleRoutes = defineRoutes({
     bytes: true,
     bodyLimit: limits.subtitleBytes,
     reply: z.object({ cueCount: z.int(), firstCues: z.array(cue) }),
+  },
+  download: {
+    method: 'GET',
+    path: '/videos/:id/subtitles/:lang',
+    summary: 'A track as a WebVTT or SRT file',
+    query: z.object({ format: subtitleFormat.default('vtt') }),
+    textReply: true,
+    reply: z.string(),
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/videos/:id/subtitles/:lang',
+    summary: 'Remove a track. The machine translations made from it go too',
   },
   cues: {
     method: 'GET',
@@ -49,7 +68,10 @@ export const subtitleRoutes = defineRoutes({
     method: 'GET',
     path: '/courses/:id/search',
     summary: "Search a course's source tracks, and those in `lang` too if given",
-    query: z.object({ q: z.string(), lang: languageTag.optional() }),
+    query: z.object({
+      q: z.string('Type something to search for.').max(limits.searchMax, 'That search is too long.'),
+      lang: languageTag.optional(),
+    }),
     reply: z.object({ items: z.array(searchHit), truncated: z.boolean() }),
   },
 });

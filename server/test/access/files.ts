@@ -44,4 +44,13 @@ export const rules: Rule[] = [
   { route: fileRoutes.list, allow: 'member', feature, call: ({ course }) => ({ params: { id: course.id } }) },
   { route: fileRoutes.get, allow: 'member', feature, call: stored },
   { route: fileRoutes.remove, allow: 'teacher', feature, call: stored },
+  {
+    route: { method: 'GET', path: '/downloads/:token', summary: '' },
+    allow: 'link',
+    feature,
+    async call(world) {
+      const { downloadUrl } = await world.student.call(fileRoutes.get, await stored(world));
+      return { params: { token: downloadUrl.split('/').at(-1)! } };
+    },
+  },
 ];

@@ -1,0 +1,31 @@
+import type { SubtitleFormat } from '@vlm/contract/subtitles';
+import { decodeHTMLStrict } from 'entities/decode';
+
+/** Only tags that the formats define are markup, so that `x < 5` and `List<String>` stay text. */
+const markup = {
+  srt: /<\/?(?:[bius]|font(?:\s[^<>]*)?)>|\{\\[^{}]*\}/gi,
+  vtt: /<\/?(?:(?:[biusc]|ruby|rt)(?:\.[^\s<>]*)?|(?:v|lang|font)(?:[.\s][^<>]*)?|\d+:[\d:]+\.\d+)>|\{\\[^{}]*\}/gi,
+};
+const voice = /<v(?:\.[^\s<>]*)?\s([^<>]+)>/g;
+const rubyText = /<rt>[^<]*/g;
+
+/** A cue's lines as plain text. A voice becomes "Name: ". */
+export function plainLines(raw: string, format: SubtitleFormat): string[] {
+  if (raw.includes('<') && format === 'vtt') {
+    raw = raw.replace(voice, (_, name: string) => `${name.trim()}: `).replace(rubyText, '');
+  }
+  return decodeHTMLStrict(raw.replace(markup[format], ''))
+    .split(/[\r\n]/)
+    .map((line) => line.replace(/^[ \t]+|(?<![ \t])[ \t]+$/g, ''));
+}
+
+export const escapeFirst = (text: string): string => `&#${text.charCodeAt(0)};${text.slice(1)}`;
+
+/** Text that `plainLines` reads back as it is. Many SRT players decode nothing, so there only what must be is escaped. */
+export function escapeText(text: string, format: SubtitleFormat): string {
+  const escaped =
+    format === 'vtt'
+      ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;')
+      : text.replace(/&(?=#?\w+;)/g, '&amp;').replace(/<(?=\/?(?:[bius]>|font[\s>]))/gi, '&lt;');
+  return escaped.replace(/\{\\/g, escapeFirst);
+}
