@@ -1,16 +1,17 @@
-import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import type { PickedFile, PickOptions } from './pickedFile';
+import type { FileRecord, PickedFile, PickOptions } from './pickedFile';
 
-export type { PickedFile };
+export type { FileRecord, PickedFile };
 
-function toPicked({ uri, name, mimeType }: DocumentPickerAsset): PickedFile {
+function toPicked({ uri, name, modifiedAt }: Omit<FileRecord, 'size'>): PickedFile {
   const file = new File(uri);
   const { size } = file;
   return {
     name,
     size,
-    mime: mimeType,
+    modifiedAt,
+    uri,
     // File.slice() would load the whole file.
     async read(offset, length) {
       const handle = file.open();
@@ -36,5 +37,12 @@ export async function pickFiles({ types, multiple }: PickOptions = {}): Promise<
     // Android cannot open a handle on the content:// address that it would give otherwise.
     copyToCacheDirectory: true,
   });
-  return assets?.map(toPicked) ?? [];
+  return assets?.map((asset) => toPicked({ ...asset, modifiedAt: asset.lastModified })) ?? [];
+}
+
+/** A file that was picked before the app restarted, unless the system has cleared its copy since. */
+export function reopenFile(record: FileRecord): PickedFile | undefined {
+  if (!new File(record.uri).exists) return undefined;
+  const file = toPicked(record);
+  return file.size === record.size ? file : undefined;
 }

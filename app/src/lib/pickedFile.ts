@@ -1,7 +1,12 @@
-export interface PickedFile {
+/** What can be stored of a picked file. */
+export interface FileRecord {
   name: string;
   size: number;
-  mime: string | undefined;
+  modifiedAt: number;
+  uri: string;
+}
+
+export interface PickedFile extends FileRecord {
   /** At most `length` bytes. Only those are held in memory. */
   read(offset: number, length: number): Promise<Uint8Array>;
   /** Frees the copy that a phone's picker made. The file cannot be read afterwards. */

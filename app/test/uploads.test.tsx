@@ -1,0 +1,177 @@
+import { randomBytes } from 'node:crypto';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fileRoutes } from '@vlm/contract/files';
+import { limits } from '@vlm/contract/limits';
+import { subtitleRoutes } from '@vlm/contract/subtitles';
+import { uploadRoutes } from '@vlm/contract/uploads';
+import { videoRoutes } from '@vlm/contract/videos';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { FilesScreen } from '../src/screens/FilesScreen';
+import { UploadScreen } from '../src/screens/UploadScreen';
+import { aCourse, refusal, renderScreen, server, setOnline } from './support/render';
+import { files } from './support/storage';
+
+const course = aCourse({ myRole: 'instructor' });
+const params = { courseId: course.id };
+const CHUNK = 50_000;
+const lecture = randomBytes(4 * CHUNK + 1);
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+let stored: Buffer;
+let beforeReply: (offset: number) => unknown;
+
+beforeEach(() => {
+  stored = Buffer.alloc(0);
+  beforeReply = () => undefined;
+  server.on(uploadRoutes.open, () => ({ offset: stored.length, chunkBytes: CHUNK }));
+  server.on(uploadRoutes.chunk, async ({ query, body }) => {
+    if (Number(query.offset) !== stored.length)
+      return refusal(409, 'Wrong offset.', { offset: stored.length });
+    stored = Buffer.concat([stored, body]);
+    return (await beforeReply(stored.length)) ?? { offset: stored.length };
+  });
+  server.on(uploadRoutes.complete, {});
+  server.on(uploadRoutes.cancel);
+  server.on(subtitleRoutes.put, {
+    cueCount: 1,
+    firstCues: [{ index: 0, startMs: 0, endMs: 9, text: 'Café' }],
+  });
+  server.on(videoRoutes.get, { ...params, state: 'ready' });
+});
+
+async function choose(button, chosen: Record<string, Buffer>) {
+  const assets = Object.entries(chosen).map(([name, bytes]) => {
+    const uri = `file:///cache/${Math.random()}`;
+    files.set(uri, bytes);
+    return { name, uri, lastModified: 1 };
+  });
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
+  await screen.findByRole('button', { name: button });
+  await act(async () => press(button));
+}
+
+async function upload(chosen = { 'cells.mp4': lecture }) {
+  const view = await renderScreen(UploadScreen, { params, course });
+  await choose('Choose files', chosen);
+  press('Upload 1 lecture');
+  return view;
+}
+
+async function expectWhole() {
+  await screen.findByText(/^Ready/);
+  expect(stored.equals(lecture)).toBe(true);
+  expect(new Set(server.calls(uploadRoutes.open).map(({ body }) => body.id)).size).toBe(1);
+}
+
+const stallAt = (at) => (offset) => (offset === at ? refusal(507, "The server's disk is full.") : undefined);
+
+test('a lecture goes in chunks with its subtitles, and the copies on the phone are removed', async () => {
+  await upload({ 'cells.mp4': lecture, 'cells.vtt': Buffer.from('WEBVTT') });
+  await expectWhole();
+  expect(server.calls(uploadRoutes.chunk)).toHaveLength(5);
+  expect(server.calls(subtitleRoutes.put)).toMatchObject([{ params: { lang: 'en' } }]);
+  expect(screen.getByText(/Café/)).toBeTruthy();
+  expect(files.size).toBe(0);
+});
+
+test('a lost reply sends nothing twice', async () => {
+  beforeReply = (offset) => (offset === 2 * CHUNK ? Promise.reject(new TypeError('lost')) : undefined);
+  await upload();
+  await expectWhole();
+  expect(server.calls(uploadRoutes.chunk)).toHaveLength(5);
+});
+
+test('a refusal shows its cause, and Retry goes on from there', async () => {
+  beforeReply = stallAt(2 * CHUNK);
+  await upload();
+  await screen.findByText("The server's disk is full.");
+  press('Retry');
+  await expectWhole();
+});
+
+test('an upload goes on by itself after the app restarts', async () => {
+  beforeReply = stallAt(2 * CHUNK);
+  const { unmount, user } = await upload();
+  await screen.findByRole('button', { name: 'Retry' });
+  unmount();
+  await renderScreen(UploadScreen, { params, course, user });
+  await expectWhole();
+});
+
+test('a bad subtitle file does not stop the video, and Retry leads to another file', async () => {
+  const error = 'Line 4 has a broken timestamp.';
+  server.on(subtitleRoutes.put, refusal(422, error));
+  server.on(videoRoutes.get, { ...params, state: 'failed', error, errorSource: 'subtitles' });
+  const { currentRoute } = await upload({ 'cells.mp4': lecture, 'cells.srt': Buffer.from('?') });
+  await screen.findByText(error);
+  expect(stored.equals(lecture)).toBe(true);
+  press('Retry');
+  expect(currentRoute()?.name).toBe('Subtitles');
+});
+
+test('cancelling asks, then tells the server', async () => {
+  beforeReply = stallAt(2 * CHUNK);
+  await upload();
+  await screen.findByRole('button', { name: 'Retry' });
+  press('Cancel the upload of cells.mp4');
+  fireEvent.press(await screen.findByRole('button', { name: 'Cancel upload' }));
+  await waitFor(() => expect(server.calls(uploadRoutes.cancel)).toHaveLength(1));
+  expect(screen.queryByText('cells.mp4')).toBeNull();
+});
+
+test('a file over the limit is refused before any request, and uploads are blocked offline', async () => {
+  await renderScreen(UploadScreen, { params, course });
+  await choose('Choose files', { 'huge.mp4': { length: limits.fileBytes + 1 } });
+  await screen.findByText(/huge.mp4 is larger than the limit of 2 GB/);
+  expect(server.calls(uploadRoutes.open)).toEqual([]);
+  await setOnline(false);
+  expect(screen.getByText(/Uploads need a connection/)).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Choose files' })).toBeDisabled();
+  await setOnline(true);
+});
+
+describe('Files', () => {
+  const file = {
+    id: 'f',
+    name: '講義 #1 50%.pdf',
+    sizeBytes: 2048,
+    mime: 'application/pdf',
+    uploaderName: 'Ines',
+    createdAt: '2027-01-05T12:00:00Z',
+  };
+
+  test('a download opens once it is whole, and not when it was cut off', async () => {
+    server.on(fileRoutes.list, { items: [file] });
+    server.on(fileRoutes.get, { ...file, downloadUrl: '/downloads/token' });
+    await renderScreen(FilesScreen, { params, course: { ...course, myRole: 'student' } });
+    await screen.findByText('2 KB · Ines · 5 Jan 2027');
+    expect(screen.queryByText('Upload')).toBeNull();
+    const download = (bytes) => {
+      jest
+        .mocked(File.downloadFileAsync)
+        .mockImplementationOnce(async (_, to) => to.write(Buffer.alloc(bytes)));
+      fireEvent.press(screen.getByText(file.name));
+    };
+    download(1000);
+    await screen.findByText(/The download did not finish/);
+    expect(shareAsync).not.toHaveBeenCalled();
+    download(2048);
+    await waitFor(() =>
+      expect(shareAsync).toHaveBeenCalledWith(
+        expect.stringContaining(encodeURIComponent(file.name)),
+        expect.anything(),
+      ),
+    );
+  });
+
+  test('an instructor uploads through the same uploader', async () => {
+    server.on(fileRoutes.list, () => ({ items: server.calls(uploadRoutes.complete).map(() => file) }));
+    await renderScreen(FilesScreen, { params, course });
+    await screen.findByText('No files yet');
+    await choose('Upload', { [file.name]: lecture });
+    await screen.findByText('2 KB · Ines · 5 Jan 2027');
+    expect(stored.equals(lecture)).toBe(true);
+  });
+});
