@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
 import { type Client, PASSWORD, setUpInstitution } from '../../server/test/support/client';
 import { builtCli, spawnServer } from '../../server/test/support/process';
-import { emptySettings } from '../../server/test/support/server';
+import { emptySettings } from '../../server/test/support/settings';
 
 export { expect };
 
