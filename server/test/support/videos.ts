@@ -66,8 +66,9 @@ export async function waitForVideo(
   id: string,
   isDone = (video: VideoDetail) => video.state === 'ready' || video.state === 'failed',
   timeoutMs = 110_000,
+  everyMs = 25,
 ) {
-  for (const deadline = Date.now() + timeoutMs; ; await setTimeout(25)) {
+  for (const deadline = Date.now() + timeoutMs; ; await setTimeout(everyMs)) {
     const video = await teacher.call(videoRoutes.get, { params: { id } });
     if (isDone(video)) return video;
     if (Date.now() > deadline) throw new Error(`The video is still ${video.state}: ${video.error}`);
