@@ -5,12 +5,15 @@ import { cue, direction } from './subtitles';
 
 export const translationFailure = 'Translation unavailable, try again';
 
+export const quality = z.enum(['good', 'fair', 'rough']);
+export type Quality = z.output<typeof quality>;
+
 export const language = z.object({
   code: z.string(),
   name: z.string(),
   nativeName: z.string(),
   direction,
-  quality: z.enum(['good', 'fair', 'rough']),
+  quality,
 });
 export type Language = z.output<typeof language>;
 
@@ -44,7 +47,8 @@ export const translationRoutes = defineRoutes({
   job: {
     method: 'GET',
     path: '/videos/:id/translations/:lang',
-    summary: 'A translation job. With `after` (0, then the last `cursor`), also the cues finished since',
+    summary:
+      'A translation job. With `after` (0, then the last `cursor`), also the cues finished since, or all once done',
     query: z.object({ after: z.coerce.number().int().min(0).optional() }),
     reply: translationJob.extend({ cues: z.array(cue), cursor: z.int() }),
   },

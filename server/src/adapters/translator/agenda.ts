@@ -1,0 +1,113 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Cue } from '@vlm/contract/subtitles';
+import { type Part, type Sentence, sentencesOf, textOf } from './text/sentences';
+import { cueText, share } from './text/share';
+
+/** The sentences at a playhead that are urgent: this many at most, within this much of the video. */
+const URGENT_SENTENCES = 3;
+const URGENT_MS = 10_000;
+const SENTENCES_BETWEEN_PAUSES = 1000;
+
+export interface Item {
+  text: string;
+  sentence: Sentence;
+  startMs: number;
+  /** The latest end of its cues and of all before them, so that these rise even where cues overlap. */
+  endMs: number;
+  state: 'waiting' | 'started' | 'hurried' | 'done';
+}
+
+/** One track's sentences: which to translate next, and which cues that completes. */
+export class Agenda {
+  private readonly items: Item[] = [];
+  /** Each unfinished cue's parts, in order. */
+  private readonly parts = new Map<number, Part[]>();
+  private readonly translated = new Set<Part>();
+  /** For each place that a search began at, how far it found nothing waiting. */
+  private readonly skips = new Map<number, number>();
+
+  private constructor(private readonly cues: Cue[]) {}
+
+  static async of(cues: Cue[], lang: string, finished: ReadonlySet<number>): Promise<Agenda> {
+    const agenda = new Agenda(cues);
+    let endMs = 0;
+    for (const sentence of sentencesOf(cues, lang)) {
+      const wanted = sentence.filter((part) => !finished.has(cues[part.cue]!.index));
+      for (const part of wanted) {
+        if (!agenda.parts.has(part.cue)) agenda.parts.set(part.cue, []);
+        agenda.parts.get(part.cue)!.push(part);
+      }
+      endMs = Math.max(endMs, ...sentence.map((part) => cues[part.cue]!.endMs));
+      const { startMs } = cues[sentence[0]!.cue]!;
+      const state = wanted.length > 0 ? 'waiting' : 'done';
+      const count = agenda.items.push({ text: textOf(sentence), sentence, startMs, endMs, state });
+      if (count % SENTENCES_BETWEEN_PAUSES === 0) await setImmediate();
+    }
+    return agenda;
+  }
+
+  get isDone(): boolean {
+    return this.parts.size === 0;
+  }
+
+  /** The place of the first sentence that is not over at `atMs`. */
+  private placeAt(atMs: number): number {
+    let [low, high] = [0, this.items.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (this.items[middle]!.endMs > atMs) high = middle;
+      else low = middle + 1;
+    }
+    return low;
+  }
+
+  /** The unfinished sentences that students are about to hear, even if they are already in the long queue. */
+  takeUrgent(playheads: number[]): Item[] {
+    return playheads.flatMap((atMs) => {
+      const place = this.placeAt(atMs);
+      const near = this.items.slice(place, place + URGENT_SENTENCES);
+      const urgent = near.filter(
+        ({ startMs, state }) => startMs <= atMs + URGENT_MS && (state === 'waiting' || state === 'started'),
+      );
+      for (const item of urgent) item.state = 'hurried';
+      return urgent;
+    });
+  }
+
+  private nextWaiting(from: number): Item | undefined {
+    let place = this.skips.get(from) ?? from;
+    while (place < this.items.length && this.items[place]!.state !== 'waiting') place++;
+    this.skips.set(from, place);
+    return this.items[place];
+  }
+
+  /** Up to `count` more sentences: onward from each playhead in turn, and then from the start. */
+  takeNext(playheads: number[], count: number): Item[] {
+    const starts = playheads.map((atMs) => this.placeAt(atMs));
+    const taken: Item[] = [];
+    while (taken.length < count) {
+      const ahead = starts.filter((start) => this.nextWaiting(start));
+      const item = this.nextWaiting(ahead[taken.length % ahead.length] ?? 0);
+      if (!item) break;
+      item.state = 'started';
+      taken.push(item);
+    }
+    return taken;
+  }
+
+  /** Records a translation, and returns the cues that it completes. */
+  finish(item: Item, translation: string): Cue[] {
+    if (item.state === 'done') return [];
+    item.state = 'done';
+    const texts = share(item.sentence, translation);
+    return item.sentence.flatMap((part, at) => {
+      part.text = texts[at]!;
+      this.translated.add(part);
+      const parts = this.parts.get(part.cue);
+      if (!parts?.every((each) => this.translated.has(each))) return [];
+      this.parts.delete(part.cue);
+      const cue = this.cues[part.cue]!;
+      return { ...cue, text: cueText(parts) || cue.text };
+    });
+  }
+}

@@ -1,0 +1,104 @@
+import type { Logger } from 'pino';
+import { type Child, startChild } from '../fork';
+import type { EngineOptions, Output, Reply, Request, ToEngine } from './messages';
+
+/** A sentence fails once the engine has died this often while it waited. */
+const MOST_CRASHES = 3;
+
+interface Pending {
+  request: Request;
+  signal: AbortSignal;
+  crashes: number;
+  resolve: (output: Output) => void;
+  reject: (error: unknown) => void;
+}
+
+/**
+ * The models run in a child process, where they cannot block the server and a crash costs nothing. It starts with the
+ * first sentence, starts again if it dies, and ends when idle, which gives all its memory back.
+ */
+export class Engine {
+  private readonly pending = new Map<number, Pending>();
+  private readonly watched = new WeakSet<AbortSignal>();
+  private unsent: Request[] = [];
+  private child?: Child;
+  private idleTimer?: NodeJS.Timeout;
+  private lastId = 0;
+
+  constructor(
+    private readonly options: EngineOptions,
+    private readonly log: Logger,
+  ) {}
+
+  async run(sentence: Omit<Request, 'id'>, signal: AbortSignal): Promise<Output> {
+    signal.throwIfAborted();
+    if (!this.watched.has(signal)) signal.addEventListener('abort', () => this.cancel(signal));
+    this.watched.add(signal);
+    clearTimeout(this.idleTimer);
+    const request = { ...sentence, id: ++this.lastId };
+    return new Promise((resolve, reject) => {
+      this.pending.set(request.id, { request, signal, crashes: 0, resolve, reject });
+      this.enqueue(request);
+    });
+  }
+
+  async stop(): Promise<void> {
+    const { child } = this;
+    clearTimeout(this.idleTimer);
+    this.child = undefined;
+    child?.process.kill('SIGKILL');
+    await child?.ended;
+  }
+
+  private enqueue(request: Request): void {
+    if (this.unsent.push(request) > 1) return;
+    setImmediate(() => {
+      const add = this.unsent.splice(0).filter(({ id }) => this.pending.has(id));
+      if (add.length === 0) return;
+      this.child ??= this.start();
+      this.send({ add });
+    });
+  }
+
+  private send(message: ToEngine): void {
+    // A message is lost only if the child has died, and then everything pending is sent again.
+    this.child?.process.send(message, () => {});
+  }
+
+  private take(id: number): Pending | undefined {
+    const pending = this.pending.get(id);
+    if (this.pending.delete(id) && this.pending.size === 0) {
+      this.idleTimer = setTimeout(() => void this.stop(), this.options.idleMs).unref();
+    }
+    return pending;
+  }
+
+  private cancel(signal: AbortSignal): void {
+    const cancel = [...this.pending].flatMap(([id, pending]) => (pending.signal === signal ? id : []));
+    for (const id of cancel) this.take(id)!.reject(signal.reason);
+    this.send({ cancel });
+  }
+
+  private start(): Child {
+    const child = startChild('translate', this.options);
+    this.log.info({ enginePid: child.process.pid }, 'the translation engine started');
+    child.process.on('message', (replies: Reply[]) => {
+      for (const reply of replies) {
+        const pending = this.take(reply.id);
+        if ('error' in reply) pending?.reject(new Error(reply.error));
+        else pending?.resolve(reply);
+      }
+    });
+    void child.ended.then((err) => {
+      if (this.child !== child) return;
+      this.child = undefined;
+      this.unsent = [];
+      this.log.warn({ err }, 'the translation engine died');
+      for (const [id, pending] of this.pending) {
+        if (++pending.crashes < MOST_CRASHES) this.enqueue(pending.request);
+        else this.take(id)!.reject(err);
+      }
+    });
+    return child;
+  }
+}

@@ -1,0 +1,32 @@
+import type { Hop } from '../routing';
+
+export type Prompt = Pick<Hop, 'token' | 'sourceToken' | 'prefix'>;
+
+/** One sentence for one model. */
+export interface Request {
+  id: number;
+  /** The prepared model's folder. */
+  folder: string;
+  prompt: Prompt;
+  text: string;
+  /** A student is waiting for it at the playhead. */
+  urgent: boolean;
+}
+
+export interface Output {
+  text: string;
+  /** The sentence was too long, or the model repeated itself or did not stop, so `text` is only its start. */
+  cutShort: boolean;
+}
+
+export type Reply = { id: number } & (Output | { error: string });
+
+export type ToEngine = { add: Request[] } | { cancel: number[] };
+
+export interface EngineOptions {
+  threads: number;
+  /** The most models that are in memory at once. */
+  models: number;
+  /** A model that has had no work for this long is unloaded. */
+  idleMs: number;
+}

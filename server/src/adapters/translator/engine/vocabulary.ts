@@ -1,0 +1,42 @@
+import { Tokenizer } from '@huggingface/tokenizers';
+import type { Manifest, VocabularyFile } from '../manifest';
+import type { Prompt } from './messages';
+
+const CONTROL_PIECE = /^(<(unk|pad|\/?s)>|>>\w+<<|__\w+__)$/;
+
+/** Text to token ids and back. */
+export class Vocabulary {
+  private readonly tokenizer: Tokenizer;
+  private readonly pieces: string[];
+  private readonly ids: Map<string, number>;
+
+  constructor(
+    private readonly manifest: Manifest,
+    { tokenizer, pieces }: VocabularyFile,
+  ) {
+    this.tokenizer = new Tokenizer(tokenizer, {});
+    this.pieces = pieces;
+    this.ids = new Map(pieces.map((piece, id) => [piece, id]));
+  }
+
+  private idOf(token: string | undefined): number {
+    const id = this.ids.get(token ?? '');
+    if (id === undefined) throw new Error(`${this.manifest.model} has no language token ${token}.`);
+    return id;
+  }
+
+  /** What the encoder reads, and the tokens that the decoder is given before it chooses its own. */
+  encode(text: string, { token, sourceToken, prefix = '' }: Prompt): { source: number[]; forced: number[] } {
+    const { family, startId, endId } = this.manifest;
+    const unknown = this.ids.get('<unk>')!;
+    const body = this.tokenizer.tokenize(prefix + text).map((piece) => this.ids.get(piece) ?? unknown);
+    return family === 'm2m_100'
+      ? { source: [this.idOf(sourceToken), ...body, endId], forced: [startId, this.idOf(token)] }
+      : { source: [...(token ? [this.idOf(token)] : []), ...body, endId], forced: [startId] };
+  }
+
+  decode(ids: number[]): string {
+    const pieces = ids.map((id) => this.pieces[id] ?? '').filter((piece) => !CONTROL_PIECE.test(piece));
+    return pieces.join('').replace(/▁+/g, ' ').trim();
+  }
+}

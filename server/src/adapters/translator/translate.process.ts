@@ -1,0 +1,10 @@
+import type { Reply, ToEngine } from './engine/messages';
+import { Scheduler } from './engine/scheduler';
+import { joinParent } from './fork';
+
+const replies: Reply[] = [];
+const scheduler = new Scheduler(joinParent(), (reply) => {
+  if (replies.push(reply) === 1) setImmediate(() => process.send!(replies.splice(0)));
+});
+process.on('message', (message: ToEngine) => scheduler.receive(message));
+await scheduler.run();
