@@ -9,7 +9,7 @@ import Fastify, {
   type RouteOptions,
 } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import manifest from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import type { Context } from './context';
 import { notFound } from './errors';
 import { allRoutes } from './features';
