@@ -30,6 +30,11 @@ function parseJson(data: RawData): unknown {
 export async function serveSocket(app: FastifyInstance, ctx: Context): Promise<void> {
   await app.register(fastifyWebsocket, {
     options: { maxPayload: 64 * 1024, handleProtocols: () => 'bearer' },
+    // A client's fault, such as an oversized frame. The socket is already closing with the code for it.
+    errorHandler: (err, socket) => {
+      ctx.log.debug({ err }, 'a socket failed');
+      if (socket.readyState === socket.OPEN) socket.terminate();
+    },
   });
   const hub = new Hub(ctx);
   const unsubscribe = ctx.events.subscribe(hub.hear);

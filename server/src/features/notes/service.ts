@@ -112,8 +112,9 @@ export async function saveNote(ctx: Context, caller: Caller, id: string, edit: N
     let noteId = await queries.noteIdOf(tx.db, notebook, version);
     if (!noteId) {
       // An edit of an edit that became a copy follows it there.
-      const target = edit.baseVersion && (await queries.noteIdOf(tx.db, notebook, edit.baseVersion));
-      noteId = await applyEdit(tx, caller, course, target ?? id, { ...edit, version });
+      const target = (edit.baseVersion && (await queries.noteIdOf(tx.db, notebook, edit.baseVersion))) ?? id;
+      const content = target === id ? edit : copyOf(edit);
+      noteId = await applyEdit(tx, caller, course, target, { ...edit, ...content, version });
       await queries.insertEdit(tx.db, { ...notebook, version, noteId });
     }
     return getNote(tx, caller, noteId);
