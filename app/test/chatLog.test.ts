@@ -36,6 +36,12 @@ test('whatever frames are lost, repeated or reordered, one catch-up gives the tr
   fc.assert(property, { seed: 8, numRuns: 300 });
 });
 
+test('frames heard during a catch-up count, so a busy chat does not keep asking', () => {
+  const behind = [3, 4, 5].reduce(counted, logOf({ items: [sentAt(1)], revision: 1 }));
+  expect(behind.revision).toBe(1);
+  expect(withChanges(behind, [sentAt(2), sentAt(3)], 3).revision).toBe(5);
+});
+
 test('the deletion of an earlier message leaves no hole, and holds against a page that was under way', () => {
   const latest = logOf({ items: [sentAt(3)], revision: 3, nextCursor: 'more' });
   const log = withChanges(latest, [{ ...sentAt(1), text: '', deleted: true, revision: 4 }], 4);

@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { boardRoutes } from '@vlm/contract/board';
 import { type ChatMessage, chatRoutes } from '@vlm/contract/chat';
 import { noteRoutes } from '@vlm/contract/notes';
+import fc from 'fast-check';
 import { Image, Linking } from 'react-native';
 import { Markdown } from '../src/components/discussion/Markdown';
 import { ChatScreen } from '../src/screens/ChatScreen';
@@ -205,4 +206,35 @@ test('Markdown shows no image, and opens only web and mail links', () => {
   expect(openURL.mock.calls.flat()).toEqual([...addresses.slice(0, 2), 'https://a.example/p.png']);
   expect(screen.UNSAFE_queryAllByType(Image)).toEqual([]);
   expect(screen.getByText(/<img src=x>/)).toBeTruthy();
+});
+
+test('Markdown keeps the numbers of a list inside a bulleted one, and renders whatever it is given', () => {
+  render(<Markdown source={'- outer\n  1. first\n  2. second'} />);
+  expect(screen.getByText('2.')).toBeTruthy();
+  const parts = [
+    '\n',
+    '  \n',
+    '\n\n',
+    '- ',
+    '1. ',
+    '> ',
+    '# ',
+    '*',
+    '**',
+    '~~',
+    '`',
+    '```',
+    '[',
+    '](https://a.example)',
+    '![',
+    '|a|b|\n|:-|-:|\n',
+    '|',
+    '    ',
+    '\\',
+    '&amp;',
+    'word',
+  ];
+  const sources = fc.array(fc.constantFrom(...parts), { maxLength: 25, size: 'max' });
+  for (const source of fc.sample(sources, { seed: 8, numRuns: 150 }))
+    expect(() => render(<Markdown source={source.join('')} />).unmount()).not.toThrow();
 });

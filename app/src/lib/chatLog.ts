@@ -6,6 +6,8 @@ export interface ChatLog {
   messages: ChatMessage[];
   /** Every change up to this one is in the log. */
   revision: number;
+  /** Changes that were heard after a gap. */
+  ahead: number[];
   /** The cursor of the page before `messages`. */
   earlier?: string;
   /** Deletions outrank any copy of their message, also one that arrives after them. */
@@ -15,6 +17,7 @@ export interface ChatLog {
 export const logOf = ({ items, revision, nextCursor }: ChatPage): ChatLog => ({
   messages: items,
   revision,
+  ahead: [],
   earlier: nextCursor,
   deleted: {},
 });
@@ -32,12 +35,18 @@ function merged(log: ChatLog, added: ChatMessage[], deletedIds: string[]): ChatL
   return { ...log, messages, deleted };
 }
 
+function advanced(log: ChatLog): ChatLog {
+  let { revision } = log;
+  while (log.ahead.includes(revision + 1)) revision++;
+  return { ...log, revision, ahead: log.ahead.filter((heard) => heard > revision) };
+}
+
 /** Adds sent or deleted messages. Those from before the log's start wait until their page is loaded. */
 export function withChanges(log: ChatLog, changes: ChatMessage[], revision = log.revision): ChatLog {
   const start = log.earlier ? (log.messages[0]?.position ?? 0) : 0;
   const inRange = changes.filter((message) => message.position >= start);
   const deletedIds = changes.filter((message) => message.deleted).map((message) => message.id);
-  return { ...merged(log, inRange, deletedIds), revision: Math.max(log.revision, revision) };
+  return advanced({ ...merged(log, inRange, deletedIds), revision: Math.max(log.revision, revision) });
 }
 
 export const withDeletion = (log: ChatLog, id: string): ChatLog => merged(log, [], [id]);
@@ -47,6 +56,6 @@ export const withEarlier = (log: ChatLog, page: ChatPage): ChatLog => ({
   earlier: page.nextCursor,
 });
 
-/** Counts one live change, unless another was missed before it. */
+/** Counts one live change. It waits in `ahead` while another before it is missing. */
 export const counted = (log: ChatLog, revision: number): ChatLog =>
-  revision === log.revision + 1 ? { ...log, revision } : log;
+  advanced({ ...log, ahead: [...log.ahead, revision] });

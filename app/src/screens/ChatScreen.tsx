@@ -61,6 +61,7 @@ export function ChatScreen({ courseId }: TabProps): ReactElement {
         // The list finds its end only when it is first laid out.
         key={String(hasMessages)}
         ref={list}
+        tabIndex={0}
         query={query}
         items={messages}
         maintainVisibleContentPosition={hasMessages ? keepsToTheEnd : undefined}

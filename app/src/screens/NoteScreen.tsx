@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Refusal } from '../components/discussion/Delivery';
 import { Markdown } from '../components/discussion/Markdown';
 import { NoteByline } from '../components/discussion/NoteByline';
-import { Card, IconButton, QueryView, Row, Screen } from '../components/ui';
+import { Card, IconButton, QueryView, Row, Screen, Text } from '../components/ui';
 import { noteText as text } from '../constants/discussion';
 import { useSession } from '../contexts/session';
 import { useCourse } from '../hooks/courses';
@@ -47,7 +47,10 @@ export function NoteScreen({ route, navigation }: ScreenProps<'Note'>): ReactEle
         {(note) => (
           <>
             <Refusal write={note.queued} actions={draftActions} />
-            <Card title={note.title}>
+            <Card>
+              <Text selectable variant="heading" heading={2}>
+                {note.title}
+              </Text>
               <NoteByline note={note} marksShared={!!own && !!course?.settings.notesSharingEnabled} />
               {note.videoId && (
                 <Row

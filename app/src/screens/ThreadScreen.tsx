@@ -68,6 +68,7 @@ function Replies(props: { thread: Thread; teaches: boolean; ref: Ref<ReplyList> 
     <List
       {...useReplies(thread)}
       ref={ref}
+      tabIndex={0}
       header={<ThreadCard whole thread={thread} />}
       empty={{ icon: 'chatbubble-outline', title: text.noReplies }}
       renderItem={(reply) => (

@@ -13,6 +13,9 @@ export const savedKey = (courseId: string): QueryKey => keyOf(chatRoutes.list, {
 /** The log of a chat that is open. */
 export const logKey = (courseId: string): QueryKey => [...savedKey(courseId), 'log'];
 
+/** Courses whose log is about to be replaced by a page that may predate what is heard meanwhile. */
+const replacing = new Set<string>();
+
 const current = (courseId: string): ChatLog | undefined => queryClient.getQueryData(logKey(courseId));
 
 function update(courseId: string, change: (log: ChatLog) => ChatLog): ChatLog | undefined {
@@ -33,7 +36,8 @@ export async function fetchLog(courseId: string, signal: AbortSignal): Promise<C
     if (!nextCursor && revision >= known.revision)
       return withChanges(current(courseId) ?? known, items, revision);
   }
-  return logOf(await call(chatRoutes.list, { params, signal }));
+  replacing.add(courseId);
+  return logOf(await call(chatRoutes.list, { params, signal }).finally(() => replacing.delete(courseId)));
 }
 
 export async function fetchEarlier(courseId: string): Promise<void> {
@@ -45,9 +49,7 @@ export async function fetchEarlier(courseId: string): Promise<void> {
 
 function hear(courseId: string, revision: number, change: (log: ChatLog) => ChatLog): void {
   const log = update(courseId, (before) => counted(change(before), revision));
-  // A request under way may replace the log with one from before this change.
-  const fetching = queryClient.isFetching({ queryKey: logKey(courseId) }) > 0;
-  if (fetching || !log || log.revision < revision) void catchUp(courseId);
+  if (!log || log.revision < revision || replacing.has(courseId)) void catchUp(courseId);
 }
 
 export const hearMessage = (message: ChatMessage): void =>

@@ -1,3 +1,4 @@
+import { setImmediate as afterInput } from 'node:timers/promises';
 import type { ChatMessage } from '@vlm/contract/chat';
 import { closeUnauthorized, type ServerFrame } from '@vlm/contract/socket';
 import type { LiveEvent } from '../adapters/events/events';
@@ -125,6 +126,8 @@ export class Hub {
 
   /** Events of different nodes can arrive out of order, so this sends whatever the room lacks up to the event. */
   private async chatChanged(event: ChatEvent): Promise<void> {
+    // Messages that came in during the last delivery join this one, and each socket gets them in one write.
+    await afterInput();
     const { courseId, revision } = event;
     if (this.waiting.get(courseId) === event) this.waiting.delete(courseId);
     const told = this.revisions.get(courseId);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Linking, Platform, Text as PlainText, View } from 'react-native';
-import Rendered, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
+import Rendered, { MarkdownIt, renderRules, type RenderRules } from 'react-native-markdown-display';
 import { messageOf } from '../../lib/errors';
 import { showSnack } from '../../lib/feedback';
 import { colors, fonts, radius, space, typography } from '../../lib/tokens';
@@ -40,6 +40,9 @@ const levels = [1, 2, 3, 4, 5, 6];
 const rules: RenderRules = {
   link,
   blocklink: link,
+  // The library would give bullets to a numbered list that has a bulleted one anywhere above it.
+  list_item: (node, children, parents, styles, inherited) =>
+    renderRules.list_item?.(node, children, parents.slice(0, 1), styles, inherited),
   textgroup: ({ key }, children, _parents, styles) => (
     <PlainText key={key} selectable style={styles.textgroup}>
       {children}
