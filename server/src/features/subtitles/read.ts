@@ -1,12 +1,10 @@
 import { limits } from '@vlm/contract/limits';
 import type { Cue, SubtitleFormat } from '@vlm/contract/subtitles';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import { type Refusal, unusableFile } from '../../errors';
 import { plainLines } from './markup';
 import { looksLikeTiming, readTiming, type Timing } from './timing';
-
-const SAMPLE_BYTES = 32 * 1024;
 
 interface Draft extends Timing {
   lines: string[];
@@ -126,9 +124,11 @@ function parse(source: string): Cue[] {
 
 /** The cues of a WebVTT or SRT file in time order, or a refusal with the cause and line. None is dropped silently. */
 export function readSubtitles(bytes: Buffer): Cue[] {
-  // Detection takes a second for every 3 MB, so it sees only the part where the file stops being plain ASCII.
-  const from = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - SAMPLE_BYTES);
-  const encoding = chardet.detect(bytes.subarray(from, from + 2 * SAMPLE_BYTES)) ?? '';
+  const detected = chardet.detect(bytes, {
+    maxBytes: limits.subtitleBytes,
+    encodingEra: chardet.EncodingEra.MODERN_WEB,
+  });
+  const encoding = detected.encoding?.replace('-SIG', '') ?? '';
   if (!iconv.encodingExists(encoding)) throw notSubtitles();
   return parse(iconv.decode(bytes, encoding));
 }
