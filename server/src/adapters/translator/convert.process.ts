@@ -1,5 +1,5 @@
 import { convert } from './convert/convert';
-import { joinParent } from './fork';
+import { joinParent } from '../child';
 
 try {
   await convert(joinParent());

@@ -1,6 +1,6 @@
 import type { Reply, ToEngine } from './engine/messages';
 import { Scheduler } from './engine/scheduler';
-import { joinParent } from './fork';
+import { joinParent } from '../child';
 
 const replies: Reply[] = [];
 const scheduler = new Scheduler(joinParent(), (reply) => {

@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import { type Child, startChild } from '../fork';
+import { type Child, startChild } from '../../child';
 import type { EngineOptions, Output, Reply, Request, ToEngine } from './messages';
 
 /** A sentence fails once the engine has died this often while it waited. */
@@ -80,7 +80,7 @@ export class Engine {
   }
 
   private start(): Child {
-    const child = startChild('translate', this.options);
+    const child = startChild('adapters/translator/translate', this.options);
     this.log.info({ enginePid: child.process.pid }, 'the translation engine started');
     child.process.on('message', (replies: Reply[]) => {
       for (const reply of replies) {

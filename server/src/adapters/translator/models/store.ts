@@ -5,7 +5,7 @@ import PQueue from 'p-queue';
 import type { Config } from '../../../config';
 import { architectureOf, vocabularyFiles } from '../convert/architecture';
 import type { Conversion } from '../convert/convert';
-import { startChild } from '../fork';
+import { startChild } from '../../child';
 import { files, FORMAT } from '../manifest';
 import type { ModelId } from '../routing';
 import { download, findFile, type RemoteFile } from './hub';
@@ -91,7 +91,7 @@ export class ModelStore {
   private async convert(conversion: Conversion): Promise<void> {
     const { signal } = this.closing;
     signal.throwIfAborted();
-    const child = startChild('convert', conversion);
+    const child = startChild('adapters/translator/convert', conversion);
     const kill = (): boolean => child.process.kill('SIGKILL');
     signal.addEventListener('abort', kill);
     const failure = await child.ended;

@@ -1,6 +1,6 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { createRequire } from 'node:module';
-import { extname } from 'node:path';
+import { basename } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 const LAST_WORDS = 2000;
@@ -11,12 +11,13 @@ export interface Child {
   ended: Promise<Error | undefined>;
 }
 
-/** Starts `NAME.process`, which lies beside this file both in the source and in the build. */
-export function startChild(name: 'translate' | 'convert', options: object): Child {
+/** Starts `PATH.process`, where `path` is from the root of the source. The build puts them all in one folder. */
+export function startChild(path: string, options: object): Child {
+  const name = basename(path);
   const here = import.meta.url;
   const loader = (): string => pathToFileURL(createRequire(here).resolve('tsx')).href;
   const child = fork(
-    fileURLToPath(new URL(`${name}.process${extname(here)}`, here)),
+    fileURLToPath(new URL(here.endsWith('.ts') ? `../${path}.process.ts` : `${name}.process.js`, here)),
     [JSON.stringify(options)],
     {
       execArgv: here.endsWith('.ts') ? ['--import', loader()] : [],
