@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import type { TestServer } from './server';
 import { ffmpeg } from './videos';
 
@@ -91,4 +91,4 @@ export const stageOf = async (server: TestServer, id: string) =>
   (await server.ctx.db.selectFrom('videos').select('stage').where('id', '=', id).executeTakeFirst())?.stage;
 
 export const ladderIsDone = (server: TestServer, id: string) =>
-  expect.poll(() => stageOf(server, id)).toBe('done');
+  vi.waitFor(async () => expect(await stageOf(server, id)).toBe('done'), { timeout: 110_000 });

@@ -128,6 +128,9 @@ export function encodePicture(
   ]);
   // A recording of a window changes size as the window does. Filters that began afresh would lose their place.
   const input = ['-reinit_filter:v', '0', ...(draft ? ['-skip_loop_filter:v', 'all'] : [])];
+  // Where most frames are dropped anyway, those that no other frame needs are not decoded.
+  if (!picture.sparse && rungs.every(({ fps }) => 2.9 * fps <= picture.fps))
+    input.push('-skip_frame:v', 'noref');
   const graph = ['-filter_complex', graphOf(source, picture, encoding)];
   return convert(ffmpeg, source, { input, outputs: [...graph, ...outputs] }, onProgress);
 }

@@ -1,4 +1,6 @@
+import { readSync } from 'node:fs';
 import { open } from 'node:fs/promises';
+import { setImmediate } from 'node:timers/promises';
 
 /** One `moof` box with its `mdat`. Times are in seconds. */
 export interface Fragment {
@@ -21,8 +23,7 @@ export interface FragmentedFile {
 }
 
 const HEADER_BYTES = 16;
-/** Enough for most `moof` boxes and the header of the box after them. */
-const READ_BYTES = 8192;
+const MAX_BUSY_MS = 5;
 
 /** The content of the box at this path, or undefined. */
 function findBox(bytes: Buffer, ...[type, ...inner]: string[]): Buffer | undefined {
@@ -71,31 +72,31 @@ export async function readFragments(path: string): Promise<FragmentedFile> {
   const file = await open(path);
   try {
     const { size: sizeBytes } = await file.stat();
-    let held = { offset: 0, bytes: Buffer.alloc(0) };
-    async function read(offset: number, length: number): Promise<Buffer> {
-      if (offset + length > held.offset + held.bytes.length) {
-        const bytes = Buffer.alloc(length + READ_BYTES);
-        await file.read(bytes, 0, bytes.length, offset);
-        held = { offset, bytes };
-      }
-      return held.bytes.subarray(offset - held.offset, offset - held.offset + length);
+    // Just written, so in memory: thousands of trips to the thread pool would take far longer than the reads.
+    function read(offset: number, length: number): Buffer {
+      const bytes = Buffer.alloc(length);
+      readSync(file.fd, bytes, 0, length, offset);
+      return bytes;
     }
 
     const result: FragmentedFile = { sizeBytes, codec: 'mp4a.40.2', fragments: [] };
     let timescale = 1;
+    let restedAt = performance.now();
     for (let offset = 0, size; offset < sizeBytes; offset += size) {
-      const header = await read(offset, HEADER_BYTES);
+      if (performance.now() > restedAt + MAX_BUSY_MS)
+        restedAt = await setImmediate().then(() => performance.now());
+      const header = read(offset, HEADER_BYTES);
       size = header.readUInt32BE(0) === 1 ? Number(header.readBigUInt64BE(8)) : header.readUInt32BE(0);
       if (size < 8 || offset + size > sizeBytes) throw new Error(`${path} was not written to its end`);
       const type = header.toString('latin1', 4, 8);
       if (type === 'moov') {
-        const moov = await read(offset, size);
+        const moov = read(offset, size);
         const mdhd = findBox(moov, 'moov', 'trak', 'mdia', 'mdhd');
         timescale = mdhd?.readUInt32BE(mdhd[0] === 1 ? 20 : 12) ?? 1;
         const avcC = moov.indexOf('avcC');
         if (avcC >= 0) result.codec = `avc1.${moov.toString('hex', avcC + 5, avcC + 8)}`;
       } else if (type === 'moof') {
-        const fragment = readFragment(await read(offset, size), offset, timescale);
+        const fragment = readFragment(read(offset, size), offset, timescale);
         if (fragment) result.fragments.push(fragment);
       }
     }

@@ -1,7 +1,7 @@
 import { stat } from 'node:fs/promises';
 import { z } from 'zod';
 import type { Ffmpeg } from '.';
-import { BadMedia, guardedInput } from './run';
+import { BadMedia, guardedInput, unlessBadMedia } from './run';
 import { type Extent, measureStreams } from './timing';
 
 export interface Size {
@@ -128,18 +128,12 @@ function promisedSec(stream: StreamReport, format: Format): number {
   return Math.min(stream.duration || tagged || Infinity, format.duration ?? 0);
 }
 
-/** Reads both ends of the file, and all of it only where they leave a doubt. */
-async function extentsOf(ffmpeg: Ffmpeg, path: string, format: Format, indexes: number[], jumps: boolean) {
-  const { duration = 0, start_time: start = 0 } = format;
-  if (duration > 120 && !jumps) {
-    const intervals = `%+10,${start + duration - 10}%`;
-    const ends = await measureStreams(ffmpeg, path, { intervals }).catch((error: unknown) => {
-      if (!(error instanceof BadMedia)) throw error;
-    });
-    const spansAll = (extent?: Extent) => extent && extent.start < start + 10 && extent.end > duration - 10;
-    if (ends && indexes.every((index) => spansAll(ends.get(index)))) return ends;
-  }
-  return measureStreams(ffmpeg, path, { jumps });
+/** The first ten seconds, and from the last keyframe on. */
+const BOTH_ENDS = '%+10,99999999%';
+
+/** Whether the packets at both ends of a long file bear out its header, so that the rest need not be read. */
+function bearsOut({ duration = 0, start_time: start = 0 }: Format, extent?: Extent): boolean {
+  return duration > 60 && extent !== undefined && extent.start < start + 10 && extent.end > duration - 10;
 }
 
 const clock = (seconds: number): string =>
@@ -149,7 +143,10 @@ const clock = (seconds: number): string =>
 export async function probe(ffmpeg: Ffmpeg, path: string): Promise<Source> {
   const { size } = await stat(path);
   if (size === 0) throw new BadMedia('This file is empty.');
-  const json = await ffmpeg.probe(['-show_streams', '-show_format', '-of', 'json', ...guardedInput(path)]);
+  const [json, ends] = await Promise.all([
+    ffmpeg.probe(['-show_streams', '-show_format', '-of', 'json', ...guardedInput(path)]),
+    measureStreams(ffmpeg, path, { intervals: BOTH_ENDS }).catch(unlessBadMedia),
+  ]);
   const { streams, format } = report.parse(JSON.parse(json.toString()));
   if (streams.some((stream) => /^(drm[si]|enc[av])$/.test(stream.codec_tag_string)))
     throw new BadMedia('This file is copy-protected, so it cannot be converted.');
@@ -164,8 +161,8 @@ export async function probe(ffmpeg: Ffmpeg, path: string): Promise<Source> {
   const used = [video, audio].filter((stream) => stream !== undefined);
 
   const jumps = /^(mpegts|mpeg|ogg)$/.test(format.format_name);
-  const indexes = used.map((stream) => stream.index);
-  const extents = await extentsOf(ffmpeg, path, format, indexes, jumps);
+  const endsWillDo = ends && !jumps && used.every(({ index }) => bearsOut(format, ends.get(index)));
+  const extents = endsWillDo ? ends : await measureStreams(ffmpeg, path, { jumps });
   // ffmpeg moves the file's start to zero, and so do we.
   const zero = format.start_time ?? 0;
   const [seen, heard] = [video, audio].map((stream) => {

@@ -5,6 +5,11 @@ import { createInterface } from 'node:readline';
 /** The file is at fault, so the same work would fail again. The message is fit to show a person. */
 export class BadMedia extends Error {}
 
+/** For `catch`, where a file that cannot be read one way may yet be read another. */
+export function unlessBadMedia(error: unknown): undefined {
+  if (!(error instanceof BadMedia)) throw error;
+}
+
 /** The program was ended from outside, most often for want of memory. */
 export class Killed extends Error {}
 

@@ -1,7 +1,7 @@
 import type { Ffmpeg } from '.';
 import { deinterlace, fit, normalise } from './filters';
 import type { Source } from './probe';
-import { BadMedia, guardedInput } from './run';
+import { guardedInput, unlessBadMedia } from './run';
 
 export type Footage = 'slides' | 'camera';
 
@@ -14,12 +14,6 @@ const inputNear = ({ path }: Source, seconds: number): string[] => [
   ...(seconds > 0 ? ['-noaccurate_seek', '-ss', seconds.toFixed(3)] : []),
   ...guardedInput(path),
 ];
-
-/** A file that cannot be read at one place may still play. */
-function orNothing(error: unknown): Buffer {
-  if (error instanceof BadMedia) return Buffer.alloc(0);
-  throw error;
-}
 
 /** A JPEG from early in the lecture, past any fade from black, or else the cover picture. */
 export async function makePoster(ffmpeg: Ffmpeg, source: Source): Promise<Buffer | undefined> {
@@ -34,8 +28,8 @@ export async function makePoster(ffmpeg: Ffmpeg, source: Source): Promise<Buffer
     const output = ['-map', `0:${index}`, '-vf', filters.join(','), '-fps_mode', 'passthrough'];
     const jpeg = await ffmpeg
       .run([...inputNear(source, seconds), ...output, '-frames:v', '1', '-q:v', '4', '-f', 'mjpeg', '-'])
-      .catch(orNothing);
-    if (jpeg.length > 0) return jpeg;
+      .catch(unlessBadMedia);
+    if (jpeg?.length) return jpeg;
   }
   return undefined;
 }
@@ -55,15 +49,15 @@ function looksLikeScreen(frames: Buffer): boolean {
 export async function footageOf(ffmpeg: Ffmpeg, source: Source, places: number): Promise<Footage> {
   const { picture } = source;
   if (!picture || picture.sparse) return 'slides';
-  const sample = (place: number): Promise<Buffer> =>
+  const sample = (place: number): Promise<Buffer | undefined> =>
     ffmpeg
       .run([
         ...['-threads', '1', ...inputNear(source, (picture.last * (place + 0.5)) / places)],
         ...['-map', `0:${picture.index}`, '-fps_mode', 'passthrough', '-frames:v', '5', '-pix_fmt', 'gray'],
         ...['-vf', `scale=${SAMPLE_WIDTH}:${SAMPLE_HEIGHT}:flags=neighbor`, '-f', 'rawvideo', '-'],
       ])
-      .catch(orNothing);
+      .catch(unlessBadMedia);
   const samples = await Promise.all(Array.from({ length: places }, (_, place) => sample(place)));
-  const verdicts = samples.filter((frames) => frames.length >= SAMPLE_BYTES).map(looksLikeScreen);
+  const verdicts = samples.flatMap((frames) => (frames?.length ? looksLikeScreen(frames) : []));
   return verdicts.filter(Boolean).length > 0.6 * verdicts.length ? 'slides' : 'camera';
 }

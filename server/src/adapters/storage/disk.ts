@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { constants, createReadStream } from 'node:fs';
 import { type FileHandle, mkdir, open, opendir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, posix } from 'node:path';
+import { fileReader } from './open-files';
 import type { Storage, StoredObject } from './storage';
 
 const ignoreMissing = (error: NodeJS.ErrnoException): undefined => {
@@ -38,6 +39,7 @@ async function publish(from: string, to: string): Promise<void> {
 /** `scratch` must be on the same file system as `root`, as must the files given to `putFile`. */
 export function diskStorage(root: string, scratch: string): Storage {
   const pathOf = (key: string): string => join(root, key);
+  const readPart = fileReader();
   const chunksOf = (key: string): string => `${pathOf(key)}.part`;
   const size = async (key: string) => (await stat(pathOf(key)).catch(ignoreMissing))?.size;
 
@@ -84,6 +86,7 @@ export function diskStorage(root: string, scratch: string): Storage {
       if (stored !== sizeBytes) throw new Error(`${key} holds ${stored ?? 'no'} bytes, not ${sizeBytes}`);
     },
     read: async (key, range) => createReadStream('', { fd: await open(pathOf(key)), ...range }),
+    readInto: (key, position, into) => readPart(pathOf(key), position, into),
     withFile: (key, work) => work(pathOf(key)),
     async remove(key) {
       await rm(chunksOf(key), { force: true });

@@ -23,6 +23,8 @@ export interface Storage {
   /** Undefined when there is no such object. */
   size(key: string): Promise<number | undefined>;
   read(key: string, range?: ByteRange): Promise<Readable>;
+  /** Fills `into` from `position`. Only a store in which small reads are cheap has it. */
+  readInto?: (key: string, position: number, into: Buffer) => Promise<void>;
   /** Lends the object as a local file, which `work` must not change. */
   withFile<T>(key: string, work: (path: string) => Promise<T>): Promise<T>;
   /** Every object below `folder`, unfinished chunks included; `''` is the whole store. */

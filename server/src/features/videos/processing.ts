@@ -19,8 +19,8 @@ import { makePictures, makeSound, tryCopy } from './renditions';
 import { type Attempt, attempt } from './workshop';
 
 /** The API outranks a first rendition, which outranks every ladder. */
-const FIRST_NICENESS = 5;
-const LADDER_NICENESS = 19;
+const FIRST_NICENESS = 3;
+const LADDER_NICENESS = 15;
 const PROGRESS_EVERY_MS = 2 * SECOND;
 const MAX_KILLS = 3;
 

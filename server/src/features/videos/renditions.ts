@@ -10,7 +10,7 @@ import {
 } from '../../adapters/ffmpeg/convert';
 import { type FragmentedFile, readFragments } from '../../adapters/ffmpeg/fragments';
 import type { Picture, Size, Sound, Source } from '../../adapters/ffmpeg/probe';
-import { BadMedia } from '../../adapters/ffmpeg/run';
+import { BadMedia, unlessBadMedia } from '../../adapters/ffmpeg/run';
 import { flag } from '../../db/columns';
 import type { RenditionRow } from '../../db/tables/videos';
 import { mediaPlaylist, segmentsOf } from '../media/playlists';
@@ -84,13 +84,10 @@ export async function tryCopy(
   if (!stream.playable || !spansAll || (picture && source.bitsPerSec > MAX_COPY_BITS_PER_SEC))
     return undefined;
   const name = `copy-${stream.index}.mp4`;
-  try {
-    await copyStream(ffmpeg, source, stream, name, onProgress);
-  } catch (error) {
-    if (error instanceof BadMedia) return undefined;
-    throw error;
-  }
-  const file = await readFragments(join(folder, name));
+  const file = await copyStream(ffmpeg, source, stream, name, onProgress)
+    .then(() => readFragments(join(folder, name)))
+    .catch(unlessBadMedia);
+  if (!file) return undefined;
   const isWhole = file.fragments.length > 0 && Math.abs(endOf(file) - stream.end) <= 0.5;
   const plays = file.fragments.every(({ start, end, closed, longestSample }) =>
     // Browsers skip over a hole in the sound, which puts it ahead of the picture.

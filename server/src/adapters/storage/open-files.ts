@@ -1,0 +1,21 @@
+import { type FileHandle, open } from 'node:fs/promises';
+import { LRUCache } from 'lru-cache';
+import { SECOND } from '../clock';
+
+/** Returns a function that fills a buffer from a file which never changes. It keeps busy files open for a moment. */
+export function fileReader(): (path: string, position: number, into: Buffer) => Promise<void> {
+  const files = new LRUCache<string, Promise<FileHandle>>({
+    max: 128,
+    // A deleted file takes up its space until it is closed.
+    ttl: 2 * SECOND,
+    ttlAutopurge: true,
+    // Those who wait for the handle start their reads first, and closing waits for reads.
+    dispose: (opening) => void opening.then((file) => file.close()).catch(() => {}),
+  });
+  return async (path, position, into) => {
+    const opening = files.get(path) ?? open(path);
+    if (!files.has(path)) files.set(path, opening);
+    const { bytesRead } = await opening.then((file) => file.read(into, 0, into.length, position));
+    if (bytesRead < into.length) throw new Error(`${path} ends at byte ${position + bytesRead}`);
+  };
+}
