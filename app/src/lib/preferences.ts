@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+import { createStore } from './listeners';
+import { registerUserService, userKey } from './userData';
+
+const schema = z.object({
+  speed: z.number().min(0.5).max(2).catch(1),
+  /** A number is the greatest height to play. */
+  quality: z.union([z.enum(['auto', 'saver']), z.int()]).catch('auto'),
+});
+
+/** How the signed-in user likes to watch on this device. */
+export type Preferences = z.output<typeof schema>;
+
+const store = createStore(schema.parse({}));
+let key: string | undefined;
+
+export const preferences = {
+  get: store.get,
+  subscribe: store.subscribe,
+  update(change: Partial<Preferences>): void {
+    store.set({ ...store.get(), ...change });
+    // Where storage refuses, the choice still holds until the app closes.
+    if (key) AsyncStorage.setItem(key, JSON.stringify(store.get())).catch(() => undefined);
+  },
+};
+
+registerUserService({
+  async start(userId) {
+    key = userKey(userId, 'preferences');
+    store.set(schema.parse(JSON.parse((await AsyncStorage.getItem(key)) ?? '{}')));
+  },
+  stop() {
+    key = undefined;
+    store.set(schema.parse({}));
+  },
+});
