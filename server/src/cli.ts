@@ -1,11 +1,83 @@
 #!/usr/bin/env node
-import { readConfig } from './config';
-import { setupCode } from './features/auth/service';
-import { startServer } from './server';
+import { resolve } from 'node:path';
+import { Command } from 'commander';
+import { description, version } from '../../package.json';
+import { pullModels } from './adapters/translator';
+import { summaryOf } from './commands/archive';
+import { backUp } from './commands/backup';
+import { doctor } from './commands/doctor';
+import { restore } from './commands/restore';
+import { start } from './commands/start';
+import { readConfig, settings } from './config';
 
-const server = await startServer(readConfig());
-const code = await setupCode(server.ctx);
-console.log(
-  code ? `Set up your institution: ${server.url}/app/setup?code=${code}` : `Ready: ${server.url}/app/`,
+const say = (line: string): void => void process.stdout.write(`${line}\n`);
+
+// A log file on a full disk, or a closed pipe, must not stop the server.
+for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
+
+const settingsHelp = Object.entries(settings.shape)
+  .map(([name, schema]) => `  ${name.padEnd(22)}${schema.description}`)
+  .join('\n');
+
+const program = new Command('vlm')
+  .description(
+    `${description}\n\nWith no command, it serves the API and the web app, and runs the background jobs.`,
+  )
+  .version(version)
+  .helpCommand(true)
+  .showHelpAfterError('Run vlm --help for the commands.')
+  .addHelpText('after', `\nSettings, as environment variables (default in brackets):\n${settingsHelp}`)
+  .allowExcessArguments()
+  .action((_, { args: [unknown] }: Command) => {
+    if (unknown !== undefined) program.error(`error: unknown command '${unknown}'`);
+    return start(readConfig(), 'all', say);
+  });
+
+const command = (usage: string, about: string, parent: Command = program): Command =>
+  parent.command(usage).description(about).allowExcessArguments(false);
+
+command(
+  'serve',
+  'Serve the API and the web app. With DATABASE_URL and S3_BUCKET, leave the jobs to workers.',
+).action(() => start(readConfig(), 'serve', say));
+
+command(
+  'worker',
+  'Run video processing, translation and other jobs. Needs DATABASE_URL and S3_BUCKET.',
+).action(() => start(readConfig(), 'worker', say));
+
+command(
+  'backup <folder>',
+  'Save the database and all media in a new folder. The server may keep running.',
+).action(async (folder: string) =>
+  say(`Saved ${summaryOf(await backUp(readConfig(), resolve(folder)))} in ${resolve(folder)}.`),
 );
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+
+command('restore <folder>', 'Load a backup into an empty server: SQLite or PostgreSQL, disk or S3.').action(
+  async (folder: string) => say(`Restored ${summaryOf(await restore(readConfig(), resolve(folder)))}.`),
+);
+
+command('doctor', 'Check the settings, ffmpeg, the database, storage and the translation models.').action(
+  async () => {
+    if (!(await doctor(readConfig(), say))) process.exitCode = 1;
+  },
+);
+
+command(
+  'pull <languages...>',
+  'Download the models for these language codes, or for all.',
+  program.command('models').description('Manage the translation models.'),
+)
+  .option('--from <language>', "the subtitles' own language", 'en')
+  .action((languages: string[], { from }: { from: string }) =>
+    pullModels(readConfig(), languages, say, from),
+  );
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  process.stderr.write(
+    `${(error instanceof Error ? error.message : String(error)).replace(/^/gm, 'vlm: ')}\n`,
+  );
+  process.exit(1);
+}

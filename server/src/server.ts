@@ -1,14 +1,12 @@
-import { mkdir, rm } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
-import type { FastifyRequest } from 'fastify';
-import { pino } from 'pino';
-import { systemClock } from './adapters/clock';
+import { type AddressInfo, isIPv6 } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import { SECOND, systemClock } from './adapters/clock';
+import { claimDataFolder, makeDataFolder, scratchDirOf } from './adapters/data-folder';
 import { localEvents } from './adapters/events/local';
+import { postgresEvents } from './adapters/events/postgres';
 import { createFfmpeg } from './adapters/ffmpeg';
 import { createMailer } from './adapters/mail';
-import { localQueue } from './adapters/queue/local';
-import { diskStorage } from './adapters/storage/disk';
+import { openStorage } from './adapters/storage';
 import { createTranslator } from './adapters/translator';
 import { buildApp } from './app';
 import type { Config } from './config';
@@ -18,42 +16,48 @@ import { migrate } from './db/migrate';
 import { loadSecret } from './db/secret';
 import { allJobs } from './features';
 import { startJobs } from './jobs';
+import { createLog } from './log';
 
 export interface Server {
   ctx: Context;
+  /** Empty for a worker, which listens nowhere. */
   url: string;
   close(): Promise<void>;
 }
 
-/** Opens the parts that the settings choose. `parts` replaces some of them. */
+export interface Roles {
+  serve: boolean;
+  work: boolean;
+}
+
+/** How long requests under way get to finish at shutdown. */
+const DRAIN_MS = 10 * SECOND;
+
+/** Opens the parts that the settings choose, and brings the database up to date. `parts` replaces some of them. */
 export async function openContext(config: Config, parts: Partial<Context> = {}): Promise<Context> {
-  const scratchDir = join(config.DATA_DIR, 'scratch');
-  await mkdir(config.DATA_DIR, { recursive: true, mode: 0o700 });
-  await rm(scratchDir, { recursive: true, force: true });
-  await mkdir(scratchDir);
-  const log =
-    parts.log ??
-    pino({
-      level: config.LOG_LEVEL,
-      // The route's pattern, as a real address may hold a signed link or a search.
-      serializers: { req: (request: FastifyRequest) => `${request.method} ${request.routeOptions.url}` },
-    });
+  await makeDataFolder(config);
+  const log = parts.log ?? createLog(config);
   const db = openDatabase(config, log);
-  await migrate(db);
-  return {
-    config,
-    db,
-    log,
-    scratchDir,
-    secret: await loadSecret(db),
-    storage: diskStorage(join(config.DATA_DIR, 'media'), scratchDir),
-    events: localEvents(),
-    ffmpeg: createFfmpeg(config),
-    translator: createTranslator(config, log),
-    mailer: createMailer(config),
-    clock: systemClock,
-    ...parts,
-  };
+  try {
+    await migrate(db);
+    return {
+      config,
+      db,
+      log,
+      scratchDir: scratchDirOf(config),
+      secret: await loadSecret(db),
+      storage: await openStorage(config),
+      ffmpeg: createFfmpeg(config),
+      translator: createTranslator(config, log),
+      mailer: createMailer(config),
+      clock: systemClock,
+      events: config.DATABASE_URL ? await postgresEvents(config.DATABASE_URL, log) : localEvents(),
+      ...parts,
+    };
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
 }
 
 export async function closeContext(ctx: Context): Promise<void> {
@@ -62,18 +66,63 @@ export async function closeContext(ctx: Context): Promise<void> {
   await ctx.db.destroy();
 }
 
-/** Serves the API and runs the jobs. */
-export async function startServer(config: Config, parts?: Partial<Context>): Promise<Server> {
-  const ctx = await openContext(config, parts);
-  const app = await buildApp(ctx);
-  await app.listen({ host: config.HOST, port: config.PORT });
-  const stopJobs = startJobs(ctx, allJobs, localQueue);
-  return {
-    ctx,
-    url: `http://${config.HOST}:${(app.server.address() as AddressInfo).port}`,
-    async close() {
-      await Promise.all([app.close(), stopJobs()]);
-      await closeContext(ctx);
-    },
-  };
+async function listen(app: FastifyInstance, { HOST, PORT }: Config): Promise<string> {
+  await app.listen({ host: HOST, port: PORT, backlog: 4096 }).catch((cause: NodeJS.ErrnoException) => {
+    const noSuchHost = `HOST ${HOST} is not an address of this machine.`;
+    const message = {
+      EADDRINUSE: `PORT ${PORT} is in use. Stop what is using it, or set another PORT.`,
+      EACCES: `PORT ${PORT} needs more rights than this user has. Set a PORT above 1023.`,
+      EADDRNOTAVAIL: noSuchHost,
+      ENOTFOUND: noSuchHost,
+      EAI_AGAIN: noSuchHost,
+    }[cause.code ?? ''];
+    throw message ? new Error(message, { cause }) : cause;
+  });
+  return `http://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${(app.server.address() as AddressInfo).port}`;
+}
+
+async function drain(app: FastifyInstance): Promise<void> {
+  // A kept-alive connection that falls idle after the close began would hold it up for over a minute.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+function logRequests(app: FastifyInstance): void {
+  app.addHook('onResponse', async (req, reply) =>
+    req.log.debug({ req, status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, 'answered'),
+  );
+}
+
+/** Serves the API and runs the jobs, or one of the two. It holds the data folder until it closes. */
+export async function startServer(
+  config: Config,
+  parts?: Partial<Context>,
+  roles: Roles = { serve: true, work: true },
+): Promise<Server> {
+  const release = await claimDataFolder(config);
+  let ctx: Context | undefined;
+  let app: FastifyInstance | undefined;
+  let stopJobs: (() => Promise<void>) | undefined;
+  let closed: Promise<void> | undefined;
+
+  async function close(): Promise<void> {
+    await Promise.all([app && drain(app), stopJobs?.()]);
+    if (ctx) await closeContext(ctx);
+    release();
+  }
+
+  try {
+    ctx = await openContext(config, parts);
+    if (roles.serve) app = await buildApp(ctx);
+    if (app && config.LOG_LEVEL === 'debug') logRequests(app);
+    const url = app ? await listen(app, config) : '';
+    if (roles.work) stopJobs = await startJobs(ctx, allJobs);
+    return { ctx, url, close: () => (closed ??= close()) };
+  } catch (error) {
+    await close();
+    throw error;
+  }
 }

@@ -2,13 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import pg from 'pg';
-
-async function runSql(connectionString: string, statement: string) {
-  const client = new pg.Client({ connectionString });
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
-}
+import { runSql } from './sql';
 
 /** Settings for an empty server: on SQLite, or with TEST_DATABASE_URL on a new database of that PostgreSQL. */
 export async function emptySettings() {

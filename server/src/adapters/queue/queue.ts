@@ -1,7 +1,7 @@
 /** One kind of work. It holds only keys, and may lose them: the database says what is still to do. */
 export interface Queue {
-  /** Does nothing while the same key is waiting or running. */
-  add(key: string): Promise<void>;
+  /** Leaves out any key that is waiting or running. */
+  add(keys: string[]): Promise<void>;
   /** Takes no more work, and waits for what is running. */
   close(): Promise<void>;
 }
@@ -11,8 +11,14 @@ export interface QueueOptions {
   concurrency: number;
   /** Never rejects. */
   run(key: string): Promise<void>;
-  /** Called once the key that ran can be added again. */
-  onReleased(key: string): void;
+  /** Called once a key that ran can be added again. */
+  onReleased(): void;
+  /** This process lost its hold on a running key, which another worker may now take. */
+  onLost(key: string): void;
 }
 
-export type OpenQueue = (options: QueueOptions) => Queue;
+export interface Queues {
+  open(options: QueueOptions): Queue;
+  /** Call it after every queue has closed. */
+  close(): Promise<void>;
+}

@@ -3,11 +3,14 @@ import { constants, createReadStream } from 'node:fs';
 import { type FileHandle, mkdir, open, opendir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, posix } from 'node:path';
 import { fileReader } from './open-files';
-import type { Storage, StoredObject } from './storage';
-
-const ignoreMissing = (error: NodeJS.ErrnoException): undefined => {
-  if (error.code !== 'ENOENT') throw error;
-};
+import {
+  type ByteRange,
+  chunksKey,
+  ignoreMissing,
+  requireSize,
+  type Storage,
+  type StoredObject,
+} from './storage';
 
 async function withHandle(path: string, flags: string | number, work: (file: FileHandle) => Promise<void>) {
   const file = await open(path, flags);
@@ -40,8 +43,10 @@ async function publish(from: string, to: string): Promise<void> {
 export function diskStorage(root: string, scratch: string): Storage {
   const pathOf = (key: string): string => join(root, key);
   const readPart = fileReader();
-  const chunksOf = (key: string): string => `${pathOf(key)}.part`;
+  const chunksOf = (key: string): string => pathOf(chunksKey(key));
   const size = async (key: string) => (await stat(pathOf(key)).catch(ignoreMissing))?.size;
+  const read = async (key: string, range?: ByteRange) =>
+    createReadStream('', { fd: await open(pathOf(key)), ...range });
 
   async function* list(folder: string): AsyncIterable<StoredObject> {
     for await (const entry of (await opendir(pathOf(folder)).catch(ignoreMissing)) ?? []) {
@@ -58,6 +63,7 @@ export function diskStorage(root: string, scratch: string): Storage {
   return {
     size,
     list,
+    read,
     async put(key, body) {
       const draft = join(scratch, randomUUID());
       try {
@@ -81,12 +87,13 @@ export function diskStorage(root: string, scratch: string): Storage {
       if (offset === 0) await syncFolder(dirname(path));
     },
     async joinChunks(key, sizeBytes) {
-      if ((await size(key)) === undefined) await publish(chunksOf(key), pathOf(key)).catch(ignoreMissing);
-      const stored = await size(key);
-      if (stored !== sizeBytes) throw new Error(`${key} holds ${stored ?? 'no'} bytes, not ${sizeBytes}`);
+      if ((await size(key)) === undefined && (await size(chunksKey(key))) === sizeBytes)
+        await publish(chunksOf(key), pathOf(key)).catch(ignoreMissing);
+      requireSize(key, await size(key), sizeBytes);
+      await rm(chunksOf(key), { force: true });
     },
-    read: async (key, range) => createReadStream('', { fd: await open(pathOf(key)), ...range }),
     readInto: (key, position, into) => readPart(pathOf(key), position, into),
+    readChunks: (key, sizeBytes) => read(chunksKey(key), { start: 0, end: sizeBytes - 1 }),
     withFile: (key, work) => work(pathOf(key)),
     async remove(key) {
       await rm(chunksOf(key), { force: true });

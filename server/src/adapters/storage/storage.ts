@@ -20,8 +20,11 @@ export interface Storage {
   putChunk(key: string, offset: number, bytes: Uint8Array): Promise<void>;
   /** Safe to repeat. */
   joinChunks(key: string, sizeBytes: number): Promise<void>;
+  /** The first `sizeBytes` of an object whose chunks are not joined yet. */
+  readChunks(key: string, sizeBytes: number): Promise<Readable>;
   /** Undefined when there is no such object. */
   size(key: string): Promise<number | undefined>;
+  /** Rejects with the code ENOENT when there is no such object. */
   read(key: string, range?: ByteRange): Promise<Readable>;
   /** Fills `into` from `position`. Only a store in which small reads are cheap has it. */
   readInto?: (key: string, position: number, into: Buffer) => Promise<void>;
@@ -34,3 +37,15 @@ export interface Storage {
 }
 
 export const courseFolder = (courseId: string): string => `courses/${courseId}`;
+
+/** Where an object's unfinished chunks are kept. */
+export const chunksKey = (key: string): string => `${key}.part`;
+export const isChunk = (key: string): boolean => /\.part(\/|$)/.test(key);
+
+export function ignoreMissing(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT') throw error;
+}
+
+export function requireSize(key: string, stored: number | undefined, wanted: number): void {
+  if (stored !== wanted) throw new Error(`${key} holds ${stored ?? 'no'} bytes, not ${wanted}`);
+}

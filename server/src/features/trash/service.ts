@@ -1,4 +1,5 @@
 import type { Context } from '../../context';
+import { removalsAreHeld } from '../../db/removal-hold';
 
 export const TRASH_JOB = 'empty-trash';
 
@@ -13,9 +14,12 @@ export async function discard({ db, events }: Context, storageKey: string): Prom
 }
 
 export const discardedKeys = async ({ db }: Context): Promise<string[]> =>
-  (await db.selectFrom('trash').selectAll().limit(100).execute()).map((row) => row.storageKey);
+  (await removalsAreHeld(db))
+    ? []
+    : (await db.selectFrom('trash').selectAll().limit(100).execute()).map((row) => row.storageKey);
 
 export async function removeDiscarded({ db, storage }: Context, storageKey: string): Promise<void> {
+  if (await removalsAreHeld(db)) return;
   await storage.remove(storageKey);
   await db.deleteFrom('trash').where('storageKey', '=', storageKey).execute();
 }

@@ -1,0 +1,53 @@
+import { networkInterfaces } from 'node:os';
+import type { Config } from '../config';
+import { setupCode } from '../features/auth/service';
+import { type Server, startServer } from '../server';
+import { checkFfmpeg } from './doctor';
+
+export type Mode = 'all' | 'serve' | 'worker';
+
+/** Longer than requests get to finish. Ending then is safe: unfinished work is in the database. */
+const SHUTDOWN_MS = 25_000;
+
+/** The first signal shuts down gracefully; a later one ends the process at once. */
+function closeOnSignal(server: Server): void {
+  let since: number | undefined;
+  function onSignal(signal: string): void {
+    // npm passes on the Ctrl-C that the terminal has already sent to both.
+    if (since !== undefined) return Date.now() - since > 1000 ? process.exit(1) : undefined;
+    since = Date.now();
+    server.ctx.log.info({ signal }, 'shutting down');
+    setTimeout(() => process.exit(1), SHUTDOWN_MS);
+    void server.close().then(() => process.exit(0));
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, onSignal);
+}
+
+/** Where a phone can find a server that listens on every address. */
+function networkUrls({ HOST }: Config, url: string): string[] {
+  if (!['0.0.0.0', '::'].includes(HOST)) return [];
+  return Object.values(networkInterfaces())
+    .flatMap((addresses) => addresses ?? [])
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => `http://${address}:${new URL(url).port || 80}`);
+}
+
+export async function start(config: Config, mode: Mode, say: (line: string) => void): Promise<void> {
+  const shared = config.DATABASE_URL !== undefined && config.S3_BUCKET !== undefined;
+  if (mode === 'worker' && !shared)
+    throw new Error(
+      'A separate worker needs DATABASE_URL and S3_BUCKET. Without them, vlm runs the jobs itself.',
+    );
+  // With data on this machine alone, no other process could do the work.
+  const roles = { serve: mode !== 'worker', work: mode !== 'serve' || !shared };
+  if (roles.work) await checkFfmpeg(config);
+
+  const server = await startServer(config, {}, roles);
+  closeOnSignal(server);
+  if (!roles.serve) return say('Ready: waiting for jobs.');
+
+  const code = await setupCode(server.ctx);
+  const base = config.PUBLIC_URL ?? server.url;
+  say(code ? `Set up your institution: ${base}/app/setup?code=${code}` : `Ready: ${base}/app/`);
+  for (const url of networkUrls(config, server.url)) say(`On this network: ${url}`);
+}

@@ -1,0 +1,3 @@
+import { storageContract } from './support/storage-contract';
+
+storageContract(async () => ({}));
