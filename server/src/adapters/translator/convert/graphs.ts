@@ -101,7 +101,7 @@ export function buildDecoder(layers: Layers, embeddings: Tensor, outputBias: Flo
     x = layers.feedForward(x, feedForward);
   }
 
-  const scores = layers.multiply(layers.finish(x, 'decoder'), embeddings, outputBias);
+  const scores = layers.scores(layers.finish(x, 'decoder'), embeddings, outputBias);
   graph.node('ArgMax', [scores], { axis: -1 }, [graph.output('next', 'BigInt64Array')]);
   graph.node('Concat', added, { axis: -1 }, [graph.output('added')]);
 }

@@ -2,7 +2,7 @@ import type { Precision } from '../manifest';
 import type { Architecture, LayerNames, Side } from './architecture';
 import type { Checkpoint, Tensor } from './checkpoint';
 import type { Graph } from './onnx';
-import { quantize, transpose } from './quantize';
+import { balance, quantize, transpose } from './quantize';
 
 function joined(parts: Float32Array[]): Float32Array {
   const all = new Float32Array(parts.reduce((sum, part) => sum + part.length, 0));
@@ -20,7 +20,7 @@ export class Layers {
   ) {}
 
   /** `x` times a matrix that has one row for each output. */
-  multiply(x: string, matrix: Tensor, bias?: Float32Array): string {
+  private multiply(x: string, matrix: Tensor, bias?: Float32Array): string {
     const { graph } = this;
     const [outputs, inputs] = matrix.shape as [number, number];
     if (this.precision === 'fp32') {
@@ -94,6 +94,18 @@ export class Layers {
 
   finish(x: string, side: Side): string {
     return this.model.normFirst ? this.norm(x, this.model.lastNorm(side)) : x;
+  }
+
+  /** Each token's score, from the decoder's last state. */
+  scores(x: string, embeddings: Tensor, outputBias: Float32Array): string {
+    const { graph, model } = this;
+    const lastLayer = model.layer('decoder', model.decoderLayers - 1);
+    const norm = model.normFirst ? model.lastNorm('decoder') : lastLayer.feedForward.norm;
+    const gains = this.weights.get(`${norm}.weight`).values;
+    const offsets = this.biasOf([norm]) ?? new Float32Array(model.width);
+    const { matrix, bias, factors } = balance(embeddings, outputBias, gains, offsets);
+    const centred = graph.node('Sub', [x, graph.constant(offsets)]);
+    return this.multiply(graph.node('Mul', [centred, graph.constant(factors)]), matrix, bias);
   }
 
   /** Cuts the last axis into query, key and value. */

@@ -27,6 +27,39 @@ export function quantize({ shape, values }: Tensor): Quantized {
   return { values: rounded, scales };
 }
 
+/**
+ * Rewrites an output layer to lose less to rounding, with the same winning token. Columns are centred, which moves all
+ * scores alike. The inputs come from a norm with these `gains` and `offsets`: the offsets move into the bias, and an
+ * input whose gain stands out is shrunk by its entry in `factors` while its column grows to match.
+ */
+export function balance(
+  { shape, values }: Tensor,
+  bias: Float32Array,
+  gains: Float32Array,
+  offsets: Float32Array,
+): { matrix: Tensor; bias: Float32Array; factors: Float32Array } {
+  const [rows, columns] = shape as [number, number];
+  const means = new Float64Array(columns);
+  const squares = new Float64Array(columns);
+  for (let i = 0; i < values.length; i++) {
+    means[i % columns]! += values[i]! / rows;
+    squares[i % columns]! += values[i]! ** 2 / rows;
+  }
+  const ratios = gains.map((gain, at) => Math.abs(gain) / (Math.sqrt(squares[at]! - means[at]! ** 2) || 1));
+  const usual = ratios.toSorted()[columns >> 1]!;
+  const factors = ratios.map((ratio) => (ratio > usual ? Math.sqrt(usual / ratio) : 1));
+  const balanced = new Float32Array(values.length);
+  const shifted = bias.map((sum, row) => {
+    for (let at = 0, i = row * columns; at < columns; at++, i++) {
+      const centred = values[i]! - means[at]!;
+      balanced[i] = centred / factors[at]!;
+      sum += centred * offsets[at]!;
+    }
+    return sum;
+  });
+  return { matrix: { shape, values: balanced }, bias: shifted, factors };
+}
+
 const TILE = 64;
 
 export function transpose<T extends Int8Array | Float32Array>(values: T, rows: number): T {

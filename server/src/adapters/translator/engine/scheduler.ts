@@ -4,10 +4,10 @@ import { Model } from './model';
 
 const URGENT_ROWS = 8;
 
-/** As many rows as keep the caches to a few hundred megabytes. Past 64, the products get no faster. */
+/** As many rows as keep the caches to a few hundred megabytes. Past 48, the products get no faster. */
 function bulkRows({ manifest }: Model): number {
   const floatsPerToken = manifest.decoderLayers * manifest.heads * manifest.headSize;
-  return Math.max(24, Math.min(64, Math.floor(200_000 / floatsPerToken)));
+  return Math.max(24, Math.min(48, Math.floor(200_000 / floatsPerToken)));
 }
 
 interface Station {

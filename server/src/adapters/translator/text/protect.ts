@@ -6,13 +6,15 @@ export interface Span {
   kept: boolean;
 }
 
-const TOKEN = new RegExp(`\`[^\`]+\`|\\$[^$\\s][^$]*[\\\\^_=][^$]*\\$|[^\\s${UNSPACED}]+`, 'gu');
+const CODE = /`[^`]+`|\$(?=[^$]*[\\^_=])[^$\s][^$]*\$(?!\d)/;
+const TOKEN = new RegExp(`${CODE.source}|[^\\s${UNSPACED}]+`, 'gu');
 const SIGN = /^([=+*^<>|&!\p{Sm}]*[=+*^<>|\p{Sm}][=+*^<>|&!\p{Sm}]*|->)$/u;
 const WEAK_SIGN = /^[-/·]$/;
 const OPERAND =
   /^\p{L}$|\d|^\p{Lu}\p{Ll}?\p{Lu}|^(?!a[mnst]|b[ey]|[dgnst]o|i[fnst]|o[fnr]|[hmw]e|u[ps])[a-z]{2}$/u;
 const PLACEHOLDER = /[XХΧ] ?(\p{Nd}+)/giu;
 const NUMBER = /\p{Nd}+(?:[.,:٫٬'’]\p{Nd}+|[ \u00a0\u202f]\p{Nd}{3}(?!\p{Nd}))*/gu;
+const GROUPING = /\P{Nd}(?=(?:\p{Nd}{2},)*\p{Nd}{3}(?!\p{Nd}))/gu;
 
 const TECHNICAL = [
   /^`|^\$.*\$$/, // marked as code or TeX
@@ -98,13 +100,17 @@ export function unmask(translation: string, spans: Span[]): string | undefined {
   return seen.length === kept.length && new Set(seen).size === kept.length ? restored : undefined;
 }
 
+const piecesOf = (number: string): string[] => number.split(/\P{Nd}/u);
+
 /** Whether each number is still there, in whichever digits and separators the language uses. */
 export function keepsNumbers(source: string, translation: string): boolean {
   // These count in ten thousands: three million is 300万.
   const rescaled = /[万萬亿億만억]/.test(source + translation);
-  const digitsOf = (number: string): string => plainDigits(number).replace(rescaled ? /^0+|0+$/g : /^0+/, '');
+  const digitsOf = (number: string): string =>
+    rescaled
+      ? plainDigits(number).replace(/^0+|0+$/g, '')
+      : piecesOf(number.replace(GROUPING, '')).map(plainDigits).join('.').replace(/^0+/, '');
   const numbersIn = (text: string): string[] => text.match(NUMBER) ?? [];
-  const piecesOf = (number: string): string[] => number.split(/\P{Nd}/u);
   const found = new Set(
     numbersIn(translation).flatMap((number) => [number, ...piecesOf(number)].map(digitsOf)),
   );

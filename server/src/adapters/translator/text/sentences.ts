@@ -82,7 +82,7 @@ export function middleOf(text: string, words = true): number | undefined {
     const distance = (at: number): number => Math.abs(at / text.length - 0.5);
     const places = [...text.matchAll(pattern)].map((match) => match.index + match[0].length);
     const best = places.reduce((a, b) => (distance(b) < distance(a) ? b : a), 0);
-    if (distance(best) < 0.35) return best;
+    if (distance(best) < (pattern === CLAUSE_END ? 0.35 : 0.49)) return best;
   }
   return undefined;
 }
