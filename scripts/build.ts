@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import manifest from '../package.json';
-import { root, run } from './programs';
+import { expoEnv, root, run } from './programs';
 import { writeServiceWorker } from './serviceWorker';
 
 const dist = join(root, 'dist');
@@ -70,7 +70,7 @@ async function buildWeb(): Promise<void> {
   await rm(web, { recursive: true, force: true });
   run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', web], {
     cwd: join(root, 'app'),
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+    env: expoEnv,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   await writeServiceWorker(web, filesIn(web));

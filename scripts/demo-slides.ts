@@ -33,7 +33,10 @@ const blade = `<g transform="translate(150 430) rotate(42)">
   ${times(5, (vein) => line(`M${-88 + vein * vein * 3} ${-115 - vein * 52}L0 ${-50 - vein * 60}L${88 - vein * vein * 3} ${-115 - vein * 52}`, deep, 4))}</g>`;
 
 const stack = (x: number, y: number, height: number): string =>
-  times(height, (row) => `<rect x="${x}" y="${y + row * 21}" width="74" height="17" rx="8.5" fill="${leaf}"/>`);
+  times(
+    height,
+    (row) => `<rect x="${x}" y="${y + row * 21}" width="74" height="17" rx="8.5" fill="${leaf}"/>`,
+  );
 
 const axes = (across: string): string => line('M40 70V400H530', soft, 3) + label(285, 470, across, soft);
 
@@ -41,7 +44,11 @@ const slides: [title: string, points: string[], figure: string][] = [
   [
     'Photosynthesis',
     ['How a leaf turns light, water<br>and air into sugar'],
-    sunAt(110, 100) + blade + arrow('M170 150l45 42', sun) + disc(470, 400, 'O₂', water) + disc(70, 300, 'CO₂', air),
+    sunAt(110, 100) +
+      blade +
+      arrow('M170 150l45 42', sun) +
+      disc(470, 400, 'O₂', water) +
+      disc(70, 300, 'CO₂', air),
   ],
   [
     'What goes in,<br>what comes out',
@@ -83,8 +90,15 @@ const slides: [title: string, points: string[], figure: string][] = [
   ],
   [
     'The light<br>reactions',
-    ['Light lifts electrons out of chlorophyll', 'Water is split, and oxygen leaves', 'ATP and NADPH carry the energy'],
-    times(56, (head) => `<circle cx="${10 + (head >> 1) * 20}" cy="${235 + (head % 2) * 70}" r="8" fill="${deep}"/>`) +
+    [
+      'Light lifts electrons out of chlorophyll',
+      'Water is split, and oxygen leaves',
+      'ATP and NADPH carry the energy',
+    ],
+    times(
+      56,
+      (head) => `<circle cx="${10 + (head >> 1) * 20}" cy="${235 + (head % 2) * 70}" r="8" fill="${deep}"/>`,
+    ) +
       sunAt(190, 80, 0.7) +
       arrow('M150 135l-35 55', sun) +
       arrow('M230 135l35 55', sun) +
@@ -104,7 +118,11 @@ const slides: [title: string, points: string[], figure: string][] = [
   [
     'The Calvin<br>cycle',
     ['Rubisco fixes carbon dioxide', 'ATP and NADPH reduce it to G3P', 'The rest regenerates RuBP'],
-    times(3, (turn) => `<g transform="rotate(${turn * 120} 280 280)">${arrow('M345 134A160 160 0 0 1 440 285', leaf)}</g>`) +
+    times(
+      3,
+      (turn) =>
+        `<g transform="rotate(${turn * 120} 280 280)">${arrow('M345 134A160 160 0 0 1 440 285', leaf)}</g>`,
+    ) +
       disc(280, 120, '3-PGA', leaf, 54) +
       disc(419, 360, 'G3P', sugar, 54) +
       disc(141, 360, 'RuBP', water, 54) +
@@ -130,7 +148,10 @@ const slides: [title: string, points: string[], figure: string][] = [
 ];
 
 function font(weight: number, name: string): string {
-  const path = join(root, `node_modules/@expo-google-fonts/inter/${weight}${name}/Inter_${weight}${name}.ttf`);
+  const path = join(
+    root,
+    `node_modules/@expo-google-fonts/inter/${weight}${name}/Inter_${weight}${name}.ttf`,
+  );
   return `@font-face{font-family:Inter;font-weight:${weight};src:url(data:font/ttf;base64,${readFileSync(path, 'base64')})}`;
 }
 
@@ -159,7 +180,19 @@ for (const slide of slides) {
   await page.evaluate('document.fonts.ready');
   const path = join(root, '.cache/slide.png');
   await page.screenshot({ path });
-  const webp = await ffmpeg.run(['-i', path, '-pix_fmt', 'yuv420p', '-quality', '85', '-f', 'image2pipe', '-c', 'libwebp', '-']);
+  const webp = await ffmpeg.run([
+    '-i',
+    path,
+    '-pix_fmt',
+    'yuv420p',
+    '-quality',
+    '85',
+    '-f',
+    'image2pipe',
+    '-c',
+    'libwebp',
+    '-',
+  ]);
   pictures.push(webp.toString('base64'));
 }
 await browser.close();

@@ -5,6 +5,9 @@ import { fileURLToPath } from 'node:url';
 
 export const root = fileURLToPath(new URL('..', import.meta.url));
 
+/** Keeps Expo's tools from contacting Expo's servers. */
+export const expoEnv = { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
+
 const windows = process.platform === 'win32';
 
 /** Runs a command in the checkout with its output shown, and ends this process if it fails. */

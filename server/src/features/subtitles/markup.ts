@@ -7,6 +7,8 @@ const markup = {
   vtt: /<\/?(?:(?:[biusc]|ruby|rt)(?:\.[^\s<>]*)?|(?:v|lang|font)(?:[.\s][^<>]*)?|\d+:[\d:]+\.\d+)>|\{\\[^{}]*\}/gi,
 };
 const voice = /<v(?:\.[^\s<>]*)?\s([^<>]+)>/g;
+/** Such as the NULs and the Ctrl-Z with which old programs end a file. */
+const controls = /[^\P{Cc}\t\r\n]/gu;
 const rubyText = /<rt>[^<]*/g;
 
 /** A cue's lines as plain text. A voice becomes "Name: ". */
@@ -15,6 +17,7 @@ export function plainLines(raw: string, format: SubtitleFormat): string[] {
     raw = raw.replace(voice, (_, name: string) => `${name.trim()}: `).replace(rubyText, '');
   }
   return decodeHTMLStrict(raw.replace(markup[format], ''))
+    .replace(controls, '')
     .split(/[\r\n]/)
     .map((line) => line.replace(/^[ \t]+|(?<![ \t])[ \t]+$/g, ''));
 }

@@ -11,7 +11,7 @@ export interface Prepared {
 export const prepare = (cues: Cue[]): Prepared => ({
   content: {
     cueCount: cues.length,
-    folded: cues.map(({ text }) => fold(text).replaceAll('\0', '\uFFFD')).join('\n'),
+    folded: cues.map(({ text }) => fold(text)).join('\n'),
     cues: JSON.stringify(cues.map(({ index, startMs, endMs, text }) => ({ index, startMs, endMs, text }))),
   },
   firstCues: cues.slice(0, 3),
