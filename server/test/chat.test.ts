@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 import { chatRoutes } from '@vlm/contract/chat';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { startServer } from '../src/server';
 import { changeSettings, messageCall, say } from './support/discussion';
 import { type TestServer, testServer } from './support/server';
 
@@ -161,3 +163,24 @@ test('concurrent senders make one order with no gap, for sockets and for readers
   expect(heard.map(({ position }) => position)).toEqual(Array.from({ length: count }, (_, n) => n + 1));
   expect([...polled.values()]).toEqual(heard);
 });
+
+test.runIf(process.env.TEST_DATABASE_URL)(
+  'senders on two nodes make one order for the sockets of both',
+  async () => {
+    const { id, student, classmate, read } = await chatRoom();
+    const second = await startServer({
+      ...server.ctx.config,
+      DATA_DIR: join(server.ctx.config.DATA_DIR, 'second'),
+    });
+    onTestFinished(() => second.close());
+    const people = [student, classmate.at(second.url)];
+    const sockets = await Promise.all(people.map((person) => person.connect(id)));
+    const count = 80;
+    await Promise.all(Array.from({ length: count }, (_, n) => say(people[n % 2], id, `m${n}`)));
+
+    const { items } = await read({ limit: count });
+    expect(items.map(({ position }) => position)).toEqual(Array.from({ length: count }, (_, n) => n + 1));
+    for (const { next } of sockets)
+      for (const message of items) expect((await next('message')).message).toEqual(message);
+  },
+);
