@@ -109,6 +109,7 @@ test('an instructor writes, publishes, marks and releases a quiz', async ({ room
   await press(page, 'Save');
   await expect(page.getByText('The quiz must close after it opens.')).toBeVisible();
   await expect(page.getByText('Question 1 has no correct option.')).toBeVisible();
+  await page.getByLabel('Title').scrollIntoViewIfNeeded();
   await review(page, 'quiz-editor');
 
   await page.getByLabel('Closes').fill('2091-06-01T09:30');

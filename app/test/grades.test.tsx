@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { gradeRoutes } from '@vlm/contract/grades';
 import { saveFile } from '../src/lib/saveFile';
 import { GradesScreen } from '../src/screens/GradesScreen';
+import { press } from './support/quizzes';
 import { aCourse, refusal, renderScreen, server } from './support/render';
 
 jest.mock('../src/lib/saveFile');
@@ -23,8 +24,6 @@ const row = (displayName: string, scores = {}) => ({
   scores,
   total: null,
 });
-const press = async (name: string) =>
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 
 async function teach() {
   const course = aCourse({ myRole: 'instructor' });

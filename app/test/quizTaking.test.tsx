@@ -4,14 +4,12 @@ import { QuizResultScreen } from '../src/screens/QuizResultScreen';
 import { QuizScreen } from '../src/screens/QuizScreen';
 import { QuizTakingScreen } from '../src/screens/QuizTakingScreen';
 import { QuizzesScreen } from '../src/screens/QuizzesScreen';
-import { anAttempt, aQuiz, questions } from './support/quizzes';
+import { anAttempt, aQuiz, press, questions } from './support/quizzes';
 import { aCourse, refusal, renderScreen, server, setOnline } from './support/render';
 import { rows } from './support/storage';
 
 const course = aCourse();
 const [single, multi, short] = questions;
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
 const changed = () => act(() => server.emit({ type: 'changed', courseId: course.id, topic: 'quizzes' }));
 
 async function sit(fields = {}) {
@@ -39,6 +37,7 @@ test("the list shows each quiz's state and due date, also offline", async () => 
   await setOnline(false);
   for (const text of ['Open', 'Upcoming', 'In progress', 'Submitted', 'Closed', /Quizzes need a connection/])
     expect(screen.getByText(text)).toBeTruthy();
+  await setOnline(true);
   expect(screen.queryByText('New quiz')).toBeNull();
   fireEvent.press(screen.getByText('Upcoming'));
   expect(currentRoute()).toMatchObject({ name: 'Quiz', params: { quizId: '1' } });

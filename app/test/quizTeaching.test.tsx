@@ -5,14 +5,10 @@ import { Platform } from 'react-native';
 import { MarkingScreen } from '../src/screens/MarkingScreen';
 import { QuizEditorScreen } from '../src/screens/QuizEditorScreen';
 import { QuizScreen } from '../src/screens/QuizScreen';
-import { anAttempt, aQuiz, questions, taught } from './support/quizzes';
+import { anAttempt, aQuiz, press, questions, taught, type } from './support/quizzes';
 import { aCourse, refusal, renderScreen, server } from './support/render';
 
 const course = aCourse({ myRole: 'instructor' });
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 const lastBody = (route) => server.calls(route).at(-1)?.body;
 
 async function pickClosing(date: Date) {

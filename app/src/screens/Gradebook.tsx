@@ -3,7 +3,7 @@ import type { Course } from '@vlm/contract/courses';
 import { gradeRoutes, type ListedGradeItem, type RosterRow } from '@vlm/contract/grades';
 import { limits } from '@vlm/contract/limits';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { columnsFitting, GridHead, GridRow } from '../components/grades/GradeGrid';
 import { ScoreDialog } from '../components/grades/ScoreDialog';
 import {
@@ -24,7 +24,7 @@ import { useRouteMutation } from '../hooks/api';
 import { useDebounced } from '../hooks/forms';
 import { gradeReads, showGrade, useGradeExport, useGradeItems, useRoster } from '../hooks/grades';
 import { confirm } from '../lib/feedback';
-import { space } from '../lib/tokens';
+import { sizes, space } from '../lib/tokens';
 import { GradeItemDialog } from './GradeItemDialog';
 
 interface Cell {
@@ -106,16 +106,11 @@ export function Gradebook({ course }: { course: Course }): ReactElement {
 
   const { items = [] } = columns;
   const { items: rows = [] } = roster;
-  const count = columnsFitting(useWindowDimensions().width);
-  /** An item on the page of columns that is shown. */
-  const [pageOf, setPageOf] = useState<string>();
-  const first =
-    Math.floor(
-      Math.max(
-        0,
-        items.findIndex(({ id }) => id === pageOf),
-      ) / count,
-    ) * count;
+  const width = items.length > columnsFitting(sizes.page) ? 'wide' : 'page';
+  const count = columnsFitting(Math.min(sizes[width], useWindowDimensions().width - 2 * space.md));
+  const [firstId, setFirstId] = useState<string>();
+  const wanted = items.findIndex(({ id }) => id === firstId);
+  const first = Math.max(0, Math.min(wanted, items.length - count));
   const shown = items.slice(first, first + count);
   const after = (row: RosterRow): number => rows.findIndex(({ userId }) => userId === row.userId) + 1;
 
@@ -127,7 +122,7 @@ export function Gradebook({ course }: { course: Course }): ReactElement {
   const add = { label: text.addItem, onPress: () => setEditing({}) };
   const grid = (
     <>
-      <Column width="wide" style={styles.top}>
+      <Column width={width} style={styles.top}>
         <Inline gap="xs">
           <SearchBox
             label={text.search}
@@ -148,15 +143,17 @@ export function Gradebook({ course }: { course: Course }): ReactElement {
           items={items}
           first={first}
           count={count}
-          onTurn={(to) => setPageOf(items[to]?.id)}
+          onTurn={(to) => setFirstId(items[to]?.id)}
           menuOf={menuOf}
         />
       </Column>
       <List
-        width="wide"
+        width={width}
         query={roster}
         items={roster.items}
         keyExtractor={(row) => row.userId}
+        // A desktop's scroll bar takes room, which would shift the cells from under their headings.
+        showsVerticalScrollIndicator={Platform.OS !== 'web'}
         ListHeaderComponentStyle={!roster.error && styles.none}
         empty={
           q
@@ -189,7 +186,7 @@ export function Gradebook({ course }: { course: Course }): ReactElement {
           courseId={course.id}
           item={editing.item}
           onSaved={({ id }) => {
-            setPageOf(id);
+            setFirstId(id);
             setEditing(undefined);
           }}
           onClose={() => setEditing(undefined)}

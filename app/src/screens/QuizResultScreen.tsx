@@ -46,6 +46,7 @@ export function QuizResultScreen({ route }: ScreenProps<'QuizResult'>): ReactEle
               query={query}
               items={attempt.questions}
               gap="md"
+              tabIndex={0}
               header={<Score attempt={attempt} />}
               empty={notReleased}
               renderItem={(question, at) => (

@@ -2,17 +2,15 @@ import type { ListedGradeItem, RosterRow } from '@vlm/contract/grades';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { gradeText as text } from '../../constants/grades';
-import { colors, sizes, space } from '../../lib/tokens';
+import { colors, space } from '../../lib/tokens';
 import { IconButton, Inline, Menu, type MenuItem, Text, Touchable } from '../ui';
 
 const NAME_WIDTH = 130;
 const CELL_WIDTH = 104;
 
 /** How many score columns fit beside the names. The rest are paged, so names and headings never scroll away. */
-export const columnsFitting = (windowWidth: number): number => {
-  const width = Math.min(sizes.wide, windowWidth - 2 * space.md);
-  return Math.max(1, Math.floor((width - Math.max(NAME_WIDTH, width / 4)) / CELL_WIDTH));
-};
+export const columnsFitting = (width: number): number =>
+  Math.max(1, Math.floor((width - Math.max(NAME_WIDTH, width / 4)) / CELL_WIDTH));
 
 interface HeadProps {
   items: ListedGradeItem[];
