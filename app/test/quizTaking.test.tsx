@@ -110,9 +110,12 @@ test('an unsaved answer stops a submission, is not left without a question, and 
 });
 
 test('the countdown ends the attempt without waiting for the server', async () => {
-  await sit({ serverTime: '2020-01-01T10:09:59.500Z' });
+  await sit({ serverTime: '2020-01-01T10:09:59.000Z' });
+  await screen.findByText('Photosynthesis');
+  await setOnline(false);
   await screen.findByText('Time is up');
   expect(screen.queryByRole('radio')).toBeNull();
+  await setOnline(true);
 });
 
 test('the result waits for its release, and then for the marking', async () => {

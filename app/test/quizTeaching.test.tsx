@@ -1,3 +1,4 @@
+import './support/datePicker';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { attemptRoutes, quizRoutes } from '@vlm/contract/quizzes';
@@ -14,7 +15,7 @@ const lastBody = (route) => server.calls(route).at(-1)?.body;
 async function pickClosing(date: Date) {
   if (Platform.OS === 'ios')
     return fireEvent(screen.getByLabelText('Closes'), 'change', { nativeEvent: { timestamp: +date } });
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+  const open = jest.mocked(DateTimePickerAndroid.open);
   await press(/^Closes: date/);
   act(() =>
     open.mock.lastCall[0].onChange({ type: 'set', nativeEvent: { timestamp: +date, utcOffset: 0 } }, date),

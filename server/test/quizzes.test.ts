@@ -217,3 +217,15 @@ test("erasing a user removes their attempts and answers, and nobody else's", asy
     await server.ctx.db.selectFrom('answers').selectAll().where('attemptId', '=', erased.id).execute(),
   ).toEqual([]);
 });
+
+test('questions that change once their only attempt is erased are served as changed', async () => {
+  const quiz = await publishedQuiz(room, only(single));
+  await takeQuiz(student, quiz, [single.correct]);
+  await transact(server.ctx, (tx) => eraseUser(tx, student.user.id));
+  await instructor.call(quizRoutes.update, { params: quiz, body: only(multi) });
+  const attempt = await takeQuiz(classmate, quiz, [multi.correct]);
+  expect(await instructor.call(attemptRoutes.get, { params: attempt })).toMatchObject({
+    questions: [multi],
+    score: 3,
+  });
+});

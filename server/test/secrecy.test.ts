@@ -37,14 +37,15 @@ async function record(questions, { mark, entered }) {
 
   let heard: string[] = [];
   async function send(route, params, body?) {
+    const place = heard.length++;
     const { status, text, body: reply } = await student.send(route, { params, body });
-    heard.push(`${route.method} ${route.path} ${status} ${text}`);
+    heard[place] = `${route.method} ${route.path} ${status} ${text}`;
     return reply;
   }
   async function stage() {
     for (const id of ids) {
       const params = new Proxy({}, { get: () => id });
-      for (const route of readable) await send(route, params);
+      await Promise.all(readable.map((route) => send(route, params)));
     }
     // A join is answered after the events before it have been delivered.
     socket.send({ type: 'join', courseId: course.id });

@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { gradeRoutes } from '@vlm/contract/grades';
 import { type Attempt, attemptRoutes, type Quiz, quizRoutes } from '@vlm/contract/quizzes';
 import { useEffect, useState } from 'react';
@@ -34,8 +34,14 @@ export const useQuiz = (id: string | undefined): UseQueryResult<Quiz> =>
 export const cacheQuiz = (quiz: Quiz): unknown =>
   queryClient.setQueryData(keyOf(quizRoutes.get, { params: { id: quiz.id } }), quiz);
 
+export const attemptKey = (id: string): QueryKey => keyOf(attemptRoutes.get, { params: { id } });
+
+export const cacheAttempt = (attempt: Attempt): unknown =>
+  queryClient.setQueryData(attemptKey(attempt.id), attempt);
+
+/** Fresh for a moment, so that a whole class does not fetch again what its starts have just returned. */
 export const useAttempt = (id: string): UseQueryResult<Attempt> =>
-  useRouteQuery(attemptRoutes.get, { ...inMemory, params: { id } });
+  useRouteQuery(attemptRoutes.get, { ...inMemory, params: { id }, staleTime: 2000 });
 
 /** Refetches a list whenever the quiz's counts show that attempts have started or ended. */
 function useFollowCounts({ counts }: Quiz, { refetch }: { refetch(options: object): unknown }): void {

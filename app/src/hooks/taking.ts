@@ -5,16 +5,14 @@ import { AppState } from 'react-native';
 import { takingText } from '../constants/quizzes';
 import { useOnline } from '../contexts/connection';
 import { showSnack } from '../lib/feedback';
-import { keyOf, queryClient, refreshRoutes } from '../lib/queries';
+import { queryClient, refreshRoutes } from '../lib/queries';
 import { type Answers, AnswerSaver } from '../services/answerSaver';
 import { useRouteMutation } from './api';
-import { quizReads } from './quizzes';
+import { attemptKey, cacheAttempt, quizReads } from './quizzes';
 
 const TYPING_MS = 1000;
 /** From here on every keystroke is sent at once. */
 const LAST_SECONDS = 5;
-
-const attemptKey = (id: string): readonly unknown[] => keyOf(attemptRoutes.get, { params: { id } });
 
 /**
  * Counts down from what the server said was left, on a clock that the device's time setting does not move. That clock
@@ -51,9 +49,7 @@ export function useTaking(attempt: Attempt, query: UseQueryResult<Attempt>): Tak
   const secondsLeft = useSecondsLeft(attempt, dataUpdatedAt);
   const online = useOnline();
   const [submitting, setSubmitting] = useState(false);
-  const submission = useRouteMutation(attemptRoutes.submit, {
-    onSuccess: (reply) => queryClient.setQueryData(attemptKey(id), reply),
-  });
+  const submission = useRouteMutation(attemptRoutes.submit, { onSuccess: cacheAttempt });
 
   useEffect(() => saver.merge(attempt), [saver, attempt]);
   useEffect(() => (online ? saver.run() : undefined), [saver, online]);

@@ -8,7 +8,7 @@ import { quizText as text } from '../constants/quizzes';
 import { useOnline } from '../contexts/connection';
 import { useRouteMutation } from '../hooks/api';
 import { useCourse } from '../hooks/courses';
-import { cacheQuiz, quizReads, useAttempts, useQuiz, useServerTime } from '../hooks/quizzes';
+import { cacheAttempt, cacheQuiz, quizReads, useAttempts, useQuiz, useServerTime } from '../hooks/quizzes';
 import { confirm, type Question } from '../lib/feedback';
 import { isStarted } from '../lib/quizForm';
 import { phaseOf } from '../lib/quizPhase';
@@ -19,7 +19,13 @@ function ForStudent({ quiz }: { quiz: Quiz }): ReactElement {
   const now = useServerTime(1000);
   const phase = phaseOf(quiz, now);
   const take = ({ id }: { id: string }): void => navigation.navigate('QuizTaking', { attemptId: id });
-  const start = useRouteMutation(attemptRoutes.start, { refresh: quizReads, onSuccess: take });
+  const start = useRouteMutation(attemptRoutes.start, {
+    refresh: quizReads,
+    onSuccess(attempt) {
+      cacheAttempt(attempt);
+      take(attempt);
+    },
+  });
   const running = phase === 'running' ? quiz.myAttempts.at(-1) : undefined;
 
   async function askToStart(): Promise<void> {

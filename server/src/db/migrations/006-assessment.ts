@@ -12,6 +12,7 @@ async function createQuizzes({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('opensAt', 'bigint', required)
     .addColumn('closesAt', 'bigint', required)
     .addColumn('state', 'text', required)
+    .addColumn('questionsVersion', 'integer', required)
     .addColumn('questionCount', 'integer', required)
     .addColumn('maxMilli', 'integer', required)
     .execute();

@@ -12,6 +12,8 @@ export interface QuizRow {
   opensAt: number;
   closesAt: number;
   state: Quiz['state'];
+  /** Rises whenever the questions are replaced, so that they can be cached. */
+  questionsVersion: number;
   questionCount: number;
   maxMilli: number;
 }

@@ -2,27 +2,29 @@ import type { Page, PageQuery } from '@vlm/contract/common';
 import type { Quiz } from '@vlm/contract/quizzes';
 import { sql } from 'kysely';
 import { MINUTE } from '../../adapters/clock';
-import { mapPage, paginate } from '../../db/paging';
+import { paginate } from '../../db/paging';
 import type { Db } from '../../db/tables';
-import type { AnswerRow, AttemptRow, QuizRow } from '../../db/tables/assessment';
+import type { AttemptRow, QuizRow } from '../../db/tables/assessment';
 
-export type StoredAnswer = Omit<AnswerRow, 'value'> & { value: string[] };
+/** What an attempt needs of its quiz. */
+export type QuizHead = Pick<QuizRow, 'id' | 'courseId' | 'title' | 'state' | 'maxMilli' | 'questionsVersion'>;
 
-const readAnswer = <Row extends AnswerRow>(row: Row): Omit<Row, 'value'> & StoredAnswer => ({
-  ...row,
-  value: JSON.parse(row.value),
-});
+export type FoundAttempt = AttemptRow & { courseId: string; quiz: QuizHead };
 
-export const findAttempt = (db: Db, id: string): Promise<(AttemptRow & { courseId: string }) | undefined> =>
-  db
+export async function findAttempt(db: Db, id: string): Promise<FoundAttempt | undefined> {
+  const row = await db
     .selectFrom('attempts')
     .innerJoin('quizzes', 'quizzes.id', 'attempts.quizId')
     .selectAll('attempts')
-    .select('quizzes.courseId')
+    .select(['courseId', 'title', 'quizzes.state as quizState', 'maxMilli', 'questionsVersion'])
     .where('attempts.id', '=', id)
     .executeTakeFirst();
+  if (!row) return undefined;
+  const { quizId, courseId, title, quizState, maxMilli, questionsVersion } = row;
+  return { ...row, quiz: { id: quizId, courseId, title, state: quizState, maxMilli, questionsVersion } };
+}
 
-/** The attempt as it is once no other transaction holds it. Saves, submission and marking take turns by this. */
+/** The attempt as it is once no other transaction holds it. Submission and marking take turns by this. */
 export const holdAttempt = (db: Db, id: string): Promise<AttemptRow | undefined> =>
   db
     .updateTable('attempts')
@@ -42,14 +44,14 @@ export const attemptsOfUser = async (db: Db, userId: string, quizIds: string[]):
         .orderBy('number')
         .execute();
 
-/** Does nothing if another request has just made the attempt of that number. */
-export async function insertAttempt(db: Db, attempt: AttemptRow): Promise<void> {
-  await db
+/** Undefined if another request has just made the attempt of that number. */
+export const insertAttempt = (db: Db, attempt: AttemptRow): Promise<AttemptRow | undefined> =>
+  db
     .insertInto('attempts')
     .values(attempt)
     .onConflict((clash) => clash.doNothing())
-    .execute();
-}
+    .returningAll()
+    .executeTakeFirst();
 
 export async function countAttempts(db: Db, quizId: string): Promise<NonNullable<Quiz['counts']>> {
   const rows = await db
@@ -135,74 +137,4 @@ export async function moveDeadlines(db: Db, { id, timeLimitMin, closesAt }: Quiz
 
 export async function deleteAttemptsOf(db: Db, userId: string): Promise<void> {
   await db.deleteFrom('attempts').where('userId', '=', userId).execute();
-}
-
-export const answersOf = async (db: Db, attemptIds: string[]): Promise<StoredAnswer[]> =>
-  (await db.selectFrom('answers').selectAll().where('attemptId', 'in', attemptIds).execute()).map(readAnswer);
-
-/** Keeps whichever has the higher revision, this answer or the stored one, and returns it. */
-export async function saveAnswer(db: Db, answer: Omit<StoredAnswer, 'markMilli'>): Promise<StoredAnswer> {
-  const { attemptId, questionId, revision } = answer;
-  const value = JSON.stringify(answer.value);
-  const saved = await db
-    .insertInto('answers')
-    .values({ attemptId, questionId, revision, value })
-    .onConflict((clash) =>
-      clash
-        .columns(['attemptId', 'questionId'])
-        .doUpdateSet({ value, revision })
-        .where('answers.revision', '<', revision),
-    )
-    .returningAll()
-    .executeTakeFirst();
-  return readAnswer(
-    saved ??
-      (await db
-        .selectFrom('answers')
-        .selectAll()
-        .where((eb) => eb.and({ attemptId, questionId }))
-        .executeTakeFirstOrThrow()),
-  );
-}
-
-const BLANK = '[]';
-
-/** False if the question was left blank. */
-export async function markAnswer(
-  db: Db,
-  key: Pick<AnswerRow, 'attemptId' | 'questionId'>,
-  markMilli: number,
-): Promise<boolean> {
-  const marked = await db
-    .updateTable('answers')
-    .set({ markMilli })
-    .where((eb) => eb.and(key))
-    .where('value', '!=', BLANK)
-    .returning('attemptId')
-    .execute();
-  return marked.length > 0;
-}
-
-export async function pageShortAnswers(
-  db: Db,
-  quizId: string,
-  marked: boolean,
-  page: PageQuery,
-): Promise<Page<StoredAnswer & { number: number; displayName: string }>> {
-  const query = db
-    .selectFrom('questions')
-    .innerJoin('answers', 'answers.questionId', 'questions.id')
-    .innerJoin('attempts', 'attempts.id', 'answers.attemptId')
-    .innerJoin('users', 'users.id', 'attempts.userId')
-    .selectAll('answers')
-    .select(['questions.position', 'attempts.number', 'users.displayName', 'users.sortName'])
-    .where('questions.quizId', '=', quizId)
-    .where('questions.type', '=', 'short')
-    .where('attempts.state', '!=', 'inProgress')
-    .where('answers.value', '!=', BLANK)
-    .where('answers.markMilli', marked ? 'is not' : 'is', null);
-  return mapPage(
-    await paginate(query, page, ['questions.position', 'users.sortName', 'answers.attemptId']),
-    readAnswer,
-  );
 }

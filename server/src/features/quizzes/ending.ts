@@ -1,14 +1,16 @@
 import { type Context, transact } from '../../context';
+import { answersOf } from './answerQueries';
 import * as attempts from './attemptQueries';
-import { holdQuiz, questionsOf } from './queries';
+import { holdQuiz } from './queries';
+import { frozenQuestions } from './questions';
 import { markOf, scoreOf } from './scoring';
 
 const BATCH = 100;
 
 /** Grades those of these ended attempts that wait for no mark. `tx` must hold their rows. */
-export async function scoreAttempts(tx: Context, quizId: string, ids: string[]): Promise<void> {
-  const questions = await questionsOf(tx.db, quizId);
-  const answers = await attempts.answersOf(tx.db, ids);
+export async function scoreAttempts(tx: Context, quiz: attempts.QuizHead, ids: string[]): Promise<void> {
+  const questions = await frozenQuestions(tx, quiz);
+  const answers = await answersOf(tx.db, ids);
   const given = new Map(answers.map((answer) => [answer.attemptId + answer.questionId, answer]));
   const byScore = new Map<number, string[]>();
   for (const id of ids) {
@@ -22,15 +24,23 @@ export async function scoreAttempts(tx: Context, quizId: string, ids: string[]):
  * Submits and scores one batch, and says whether there was any. `tx` must hold the quiz. Submitting waits for the saves
  * under way, and the answers are read after it, so every acknowledged answer counts.
  */
-export async function endBatch(tx: Context, quizId: string, which: attempts.Ending): Promise<boolean> {
-  const ids = await attempts.submitAttempts(tx.db, quizId, which, { now: tx.clock.now(), limit: BATCH });
-  if (ids.length > 0) await scoreAttempts(tx, quizId, ids);
+export async function endBatch(
+  tx: Context,
+  quiz: attempts.QuizHead,
+  which: attempts.Ending,
+): Promise<boolean> {
+  const ids = await attempts.submitAttempts(tx.db, quiz.id, which, { now: tx.clock.now(), limit: BATCH });
+  if (ids.length > 0) await scoreAttempts(tx, quiz, ids);
   return ids.length > 0;
 }
 
 /** `tx` must hold the quiz alone. */
-export async function endAttempts(tx: Context, quizId: string, which: attempts.Ending = {}): Promise<void> {
-  while (await endBatch(tx, quizId, which));
+export async function endAttempts(
+  tx: Context,
+  quiz: attempts.QuizHead,
+  which: attempts.Ending = {},
+): Promise<void> {
+  while (await endBatch(tx, quiz, which));
 }
 
 export const quizzesWithOverdue = ({ db, clock }: Context): Promise<string[]> =>
@@ -39,6 +49,6 @@ export const quizzesWithOverdue = ({ db, clock }: Context): Promise<string[]> =>
 /** One batch a run, so that requests get their turn while a whole class runs out of time. */
 export const endOverdue = (ctx: Context, quizId: string): Promise<void> =>
   transact(ctx, async (tx) => {
-    await holdQuiz(tx.db, quizId, 'alone');
-    await endBatch(tx, quizId, { dueBy: tx.clock.now() });
+    const quiz = await holdQuiz(tx.db, quizId, 'alone');
+    if (quiz) await endBatch(tx, quiz, { dueBy: tx.clock.now() });
   });

@@ -1,8 +1,8 @@
 import type { Context } from '../../context';
-import type { AttemptRow, QuizRow } from '../../db/tables/assessment';
+import type { QuizRow } from '../../db/tables/assessment';
 import { notFound } from '../../errors';
 import { type Access, type Caller, requireInCourse } from '../access';
-import { findAttempt } from './attemptQueries';
+import { findAttempt, type FoundAttempt } from './attemptQueries';
 
 export const feature = 'quizzesEnabled';
 
@@ -25,7 +25,7 @@ export async function requireAttempt(
   caller: Caller,
   id: string,
   action: 'take' | 'read' | 'mark',
-): Promise<Access & { row: AttemptRow }> {
+): Promise<Access & { row: FoundAttempt }> {
   const found = await findAttempt(ctx.db, id);
   const access = await requireInCourse(ctx, caller, found, { feature, teach: action === 'mark' });
   if (access.row.userId !== caller.id && (action === 'take' || !access.teaches)) throw notFound();

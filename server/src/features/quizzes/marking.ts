@@ -7,10 +7,12 @@ import { type Context, transact } from '../../context';
 import { mapPage } from '../../db/paging';
 import { conflict, invalid } from '../../errors';
 import type { Caller } from '../access';
+import * as answers from './answerQueries';
 import * as attempts from './attemptQueries';
 import { scoreAttempts } from './ending';
 import { requireAttempt, requireQuiz, stillThere } from './guards';
-import { findQuestion, findQuiz } from './queries';
+import { findQuiz } from './queries';
+import { requireQuestion } from './questions';
 import { getAttempt } from './taking';
 import { toSummary } from './views';
 
@@ -34,7 +36,7 @@ export async function listShortAnswers(
   { state, ...query }: PageQuery & { state: 'marked' | 'unmarked' },
 ): Promise<ReplyOf<typeof attemptRoutes.shortAnswers>> {
   await requireQuiz(ctx, caller, await findQuiz(ctx.db, quizId), true);
-  return mapPage(await attempts.pageShortAnswers(ctx.db, quizId, state === 'marked', query), (row) => ({
+  return mapPage(await answers.pageShortAnswers(ctx.db, quizId, state === 'marked', query), (row) => ({
     ...row,
     attemptNumber: row.number,
     text: row.value.join(''),
@@ -49,15 +51,15 @@ export async function markAnswer(
   points: number,
 ): Promise<Attempt> {
   const { row, course } = await requireAttempt(ctx, caller, id, 'mark');
-  const question = stillThere(await findQuestion(ctx.db, row.quizId, questionId));
+  const question = await requireQuestion(ctx, row.quiz, questionId);
   if (question.type !== 'short') throw invalid('Only short answers are marked by hand.');
   const milli = toMilli(scoreOutOf(fromMilli(question.milli)).parse(points));
   await transact(ctx, async (tx) => {
     if (stillThere(await attempts.holdAttempt(tx.db, id)).state === 'inProgress')
       throw conflict('attempt_running', 'This attempt can be marked once it is submitted.');
-    if (!(await attempts.markAnswer(tx.db, { attemptId: id, questionId }, milli)))
+    if (!(await answers.markAnswer(tx.db, { attemptId: id, questionId }, milli)))
       throw conflict('answer_blank', 'This question was left blank, so it earns no points.');
-    await scoreAttempts(tx, row.quizId, [id]);
+    await scoreAttempts(tx, row.quiz, [id]);
     // Before release a student has nothing to refetch, and is not told that marking is under way.
     if ((await findQuiz(tx.db, row.quizId))?.state !== 'released') return;
     for (const topic of ['quizzes', 'grades'] as const)

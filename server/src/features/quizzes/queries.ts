@@ -19,14 +19,14 @@ const byId = (db: Db, id: string) => db.selectFrom('quizzes').selectAll().where(
 
 export const findQuiz = (db: Db, id: string): Promise<QuizRow | undefined> => byId(db, id).executeTakeFirst();
 
-/**
- * The quiz, held until the transaction ends: `shared` among students who start it, or `alone` by whoever changes it.
- * SQLite runs one transaction at a time, and has no row locks.
- */
-export function holdQuiz(db: Db, id: string, how: 'shared' | 'alone'): Promise<QuizRow | undefined> {
-  if (!(db.getExecutor().adapter instanceof PostgresAdapter)) return findQuiz(db, id);
-  return (how === 'shared' ? byId(db, id).forShare() : byId(db, id).forUpdate()).executeTakeFirst();
-}
+/** SQLite has no row locks, and needs none: it runs one transaction at a time. */
+export const locksRows = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** The quiz, held until the transaction ends: `shared` among students who start it, or `alone` by whoever changes it. */
+export const holdQuiz = (db: Db, id: string, how: 'shared' | 'alone'): Promise<QuizRow | undefined> =>
+  byId(db, id)
+    .$if(locksRows(db), (quiz) => (how === 'shared' ? quiz.forShare() : quiz.forUpdate()))
+    .executeTakeFirst();
 
 export function pageQuizzes(
   db: Db,
@@ -57,11 +57,6 @@ export const questionsOf = async (db: Db, quizId: string): Promise<StoredQuestio
   (
     await db.selectFrom('questions').selectAll().where('quizId', '=', quizId).orderBy('position').execute()
   ).map(readQuestion);
-
-export async function findQuestion(db: Db, quizId: string, id: string): Promise<StoredQuestion | undefined> {
-  const row = await db.selectFrom('questions').selectAll().where('id', '=', id).executeTakeFirst();
-  return row?.quizId === quizId ? readQuestion(row) : undefined;
-}
 
 export async function replaceQuestions(db: Db, quizId: string, questions: StoredQuestion[]): Promise<void> {
   const rows = questions.map((question) => ({

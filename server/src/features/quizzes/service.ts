@@ -16,7 +16,7 @@ import { feature, requireQuiz } from './guards';
 import * as queries from './queries';
 import { toListedQuiz, toQuestion, toSummary } from './views';
 
-const toColumns = (fields: QuizFields): Omit<QuizRow, 'id' | 'courseId' | 'state'> => ({
+const toColumns = (fields: QuizFields): Omit<QuizRow, 'id' | 'courseId' | 'state' | 'questionsVersion'> => ({
   title: fields.title,
   timeLimitMin: fields.timeLimitMin,
   maxAttempts: fields.maxAttempts,
@@ -80,7 +80,13 @@ export async function createQuiz(
   fields: QuizFields,
 ): Promise<Quiz> {
   await requireCourse(ctx, caller, courseId, { feature, teach: true });
-  const quiz: QuizRow = { ...toColumns(fields), id: randomUUID(), courseId, state: 'draft' };
+  const quiz: QuizRow = {
+    ...toColumns(fields),
+    id: randomUUID(),
+    courseId,
+    state: 'draft',
+    questionsVersion: 1,
+  };
   return transact(ctx, async (tx) => {
     await queries.insertQuiz(tx.db, quiz);
     await saveQuestions(tx, quiz.id, fields);
@@ -127,9 +133,10 @@ export function updateQuiz(
           'The questions cannot change once the quiz is started or released.',
         );
       await saveQuestions(tx, id, fields);
+      await queries.updateQuiz(tx.db, id, { questionsVersion: before.questionsVersion + 1 });
     }
     // More time never revives an attempt that has run out.
-    await endAttempts(tx, id, { dueBy: tx.clock.now() });
+    await endAttempts(tx, before, { dueBy: tx.clock.now() });
     const quiz = await queries.updateQuiz(tx.db, id, toColumns(fields));
     await attempts.moveDeadlines(tx.db, quiz);
     return quiz;
@@ -159,7 +166,7 @@ export function endQuiz(
   return changeQuiz(ctx, caller, id, async (tx, quiz) => {
     if (quiz.state === 'draft') throw conflict('quiz_draft', 'Publish this quiz first.');
     if (quiz.state === 'released') return quiz;
-    await endAttempts(tx, id);
+    await endAttempts(tx, quiz);
     const { courseId, title } = quiz;
     if (state === 'released')
       await notify(

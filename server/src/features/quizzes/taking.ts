@@ -5,17 +5,25 @@ import { type Context, transact } from '../../context';
 import type { AttemptRow, QuizRow } from '../../db/tables/assessment';
 import { conflict, forbidden, invalid } from '../../errors';
 import type { Caller } from '../access';
+import * as answers from './answerQueries';
 import * as attempts from './attemptQueries';
 import { endBatch } from './ending';
 import { requireAttempt, requireQuiz, stillThere } from './guards';
 import * as quizzes from './queries';
+import { frozenQuestions, requireQuestion } from './questions';
 import { isRunning, toAttempt } from './views';
 
-export async function readAttempt(ctx: Context, attempt: AttemptRow, teaches: boolean): Promise<Attempt> {
-  const quiz = stillThere(await quizzes.findQuiz(ctx.db, attempt.quizId));
-  const questions = await quizzes.questionsOf(ctx.db, quiz.id);
-  const answers = await attempts.answersOf(ctx.db, [attempt.id]);
-  return toAttempt(quiz, attempt, { questions, answers }, { teaches, now: ctx.clock.now() });
+async function readAttempt(
+  ctx: Context,
+  quiz: attempts.QuizHead,
+  attempt: AttemptRow,
+  teaches: boolean,
+): Promise<Attempt> {
+  const parts = {
+    questions: await frozenQuestions(ctx, quiz),
+    answers: await answers.answersOf(ctx.db, [attempt.id]),
+  };
+  return toAttempt(quiz, attempt, parts, { teaches, now: ctx.clock.now() });
 }
 
 function requireStartable(quiz: QuizRow, used: number, now: number): void {
@@ -26,35 +34,38 @@ function requireStartable(quiz: QuizRow, used: number, now: number): void {
     throw conflict('no_attempts_left', 'You have used all your attempts at this quiz.');
 }
 
-export async function startAttempt(ctx: Context, caller: Caller, quizId: string): Promise<Attempt> {
-  const { teaches } = await requireQuiz(ctx, caller, await quizzes.findQuiz(ctx.db, quizId));
-  if (teaches) throw forbidden('Only students can take a quiz.');
-  const attempt = await transact(ctx, async ({ db, clock }) => {
-    const quiz = stillThere(await quizzes.holdQuiz(db, quizId, 'shared'));
-    const used = await attempts.attemptsOfUser(db, caller.id, [quizId]);
-    const now = clock.now();
-    const running = used.find((earlier) => isRunning(earlier, now));
-    if (running) return running;
-    requireStartable(quiz, used.length, now);
-    await attempts.insertAttempt(db, {
-      id: randomUUID(),
-      quizId,
-      userId: caller.id,
-      number: used.length + 1,
-      startedAt: now,
-      deadline: Math.min(now + quiz.timeLimitMin * MINUTE, quiz.closesAt),
-      submittedAt: null,
-      state: 'inProgress',
-      scoreMilli: null,
-    });
-    return stillThere((await attempts.attemptsOfUser(db, caller.id, [quizId])).at(-1));
+async function runningOrNew({ db, clock }: Context, quiz: QuizRow, userId: string): Promise<AttemptRow> {
+  const used = await attempts.attemptsOfUser(db, userId, [quiz.id]);
+  const now = clock.now();
+  const running = used.find((earlier) => isRunning(earlier, now));
+  if (running) return running;
+  requireStartable(quiz, used.length, now);
+  const made = await attempts.insertAttempt(db, {
+    id: randomUUID(),
+    quizId: quiz.id,
+    userId,
+    number: used.length + 1,
+    startedAt: now,
+    deadline: Math.min(now + quiz.timeLimitMin * MINUTE, quiz.closesAt),
+    submittedAt: null,
+    state: 'inProgress',
+    scoreMilli: null,
   });
-  return readAttempt(ctx, attempt, false);
+  return made ?? stillThere((await attempts.attemptsOfUser(db, userId, [quiz.id])).at(-1));
+}
+
+export async function startAttempt(ctx: Context, caller: Caller, quizId: string): Promise<Attempt> {
+  const [quiz, attempt] = await transact(ctx, async (tx) => {
+    const { row, teaches } = await requireQuiz(tx, caller, await quizzes.holdQuiz(tx.db, quizId, 'shared'));
+    if (teaches) throw forbidden('Only students can take a quiz.');
+    return [row, await runningOrNew(tx, row, caller.id)] as const;
+  });
+  return readAttempt(ctx, quiz, attempt, false);
 }
 
 export async function getAttempt(ctx: Context, caller: Caller, id: string): Promise<Attempt> {
   const { row, teaches } = await requireAttempt(ctx, caller, id, 'read');
-  return readAttempt(ctx, row, teaches);
+  return readAttempt(ctx, row.quiz, row, teaches);
 }
 
 /** The answer as it is stored. It is given no key, so that no refusal can hint at one. */
@@ -73,21 +84,14 @@ export async function saveAnswer(
   answer: Answer,
 ): Promise<Answer> {
   const { row } = await requireAttempt(ctx, caller, id, 'take');
-  const value = accepted(
-    stillThere(await quizzes.findQuestion(ctx.db, row.quizId, questionId)),
-    answer.value,
+  const value = accepted(await requireQuestion(ctx, row.quiz, questionId), answer.value);
+  const kept = await answers.saveAnswer(
+    ctx.db,
+    { ...answer, attemptId: id, questionId, value },
+    ctx.clock.now(),
   );
-  return transact(ctx, async ({ db, clock }) => {
-    if (!isRunning(stillThere(await attempts.holdAttempt(db, id)), clock.now()))
-      throw conflict('attempt_over', 'This attempt has ended, so its answers can no longer change.');
-    const kept = await attempts.saveAnswer(db, {
-      attemptId: id,
-      questionId,
-      value,
-      revision: answer.revision,
-    });
-    return { value: kept.value, revision: kept.revision };
-  });
+  if (!kept) throw conflict('attempt_over', 'This attempt has ended, so its answers can no longer change.');
+  return { value: kept.value, revision: kept.revision };
 }
 
 /** Safe to repeat. */
@@ -95,7 +99,7 @@ export async function submitAttempt(ctx: Context, caller: Caller, id: string): P
   const { row } = await requireAttempt(ctx, caller, id, 'take');
   await transact(ctx, async (tx) => {
     await quizzes.holdQuiz(tx.db, row.quizId, 'shared');
-    await endBatch(tx, row.quizId, { id });
+    await endBatch(tx, row.quiz, { id });
   });
   return getAttempt(ctx, caller, id);
 }

@@ -2,7 +2,8 @@ import { fromMilli } from '@vlm/contract/points';
 import type { Attempt, AttemptSummary, ListedQuiz, Question } from '@vlm/contract/quizzes';
 import { iso } from '../../adapters/clock';
 import type { AttemptRow, QuizRow } from '../../db/tables/assessment';
-import type { StoredAnswer } from './attemptQueries';
+import type { StoredAnswer } from './answerQueries';
+import type { QuizHead } from './attemptQueries';
 import type { StoredQuestion } from './queries';
 import { markOf } from './scoring';
 
@@ -13,19 +14,19 @@ export interface Viewer {
   now: number;
 }
 
-const mayKnowResults = (quiz: QuizRow, { teaches }: Viewer): boolean => teaches || quiz.state === 'released';
+const mayKnowResults = (quiz: QuizHead, { teaches }: Viewer): boolean => teaches || quiz.state === 'released';
 
 /** An attempt is over at its deadline, also in the moment before the job records that. */
 export const isRunning = (attempt: AttemptRow, now: number): boolean =>
   attempt.state === 'inProgress' && now < attempt.deadline;
 
-export function toQuestion(quiz: QuizRow, question: StoredQuestion, viewer: Viewer): Question {
+export function toQuestion(quiz: QuizHead, question: StoredQuestion, viewer: Viewer): Question {
   const { id, quizId, type, prompt, options, correct, milli } = question;
   const shown = { id, quizId, type, prompt, options, points: fromMilli(milli) };
   return mayKnowResults(quiz, viewer) ? { ...shown, correct } : shown;
 }
 
-export function toSummary(quiz: QuizRow, attempt: AttemptRow, viewer: Viewer): AttemptSummary {
+export function toSummary(quiz: QuizHead, attempt: AttemptRow, viewer: Viewer): AttemptSummary {
   const running = isRunning(attempt, viewer.now);
   const score = mayKnowResults(quiz, viewer) ? fromMilli(attempt.scoreMilli) : null;
   return {
@@ -42,7 +43,7 @@ export function toSummary(quiz: QuizRow, attempt: AttemptRow, viewer: Viewer): A
 }
 
 export function toAttempt(
-  quiz: QuizRow,
+  quiz: QuizHead,
   attempt: AttemptRow,
   { questions, answers }: { questions: StoredQuestion[]; answers: StoredAnswer[] },
   viewer: Viewer,
@@ -64,7 +65,7 @@ export function toAttempt(
 }
 
 export function toListedQuiz(quiz: QuizRow, myAttempts: AttemptRow[], viewer: Viewer): ListedQuiz {
-  const { maxMilli, ...fields } = quiz;
+  const { maxMilli, questionsVersion, ...fields } = quiz;
   const used = myAttempts.filter((attempt) => attempt.quizId === quiz.id);
   return {
     ...fields,
