@@ -64,6 +64,8 @@ async function exchange(route: Route, input: AnyCall, token?: string): Promise<u
     if (response.status === 204) return undefined;
     if (response.status === 413 && !response.headers.get('content-type')?.includes('json'))
       throw new ApiError(413, { code: 'tooLarge', message: commonText.proxyLimit });
+    if (route.textReply && response.ok && !response.headers.get('content-type')?.includes('html'))
+      return await response.text();
     // Whatever is not our JSON comes from a proxy or a Wi-Fi portal, and counts as no answer.
     const json: unknown = JSON.parse(await response.text());
     if (!response.ok) throw new ApiError(response.status, errorBody.parse(json));

@@ -32,6 +32,9 @@ function ownersOf(name: string): { stem: string; lang?: string }[] {
   return /^(cc|transcript)$/i.test(ending) ? [{ stem }, { stem: before }] : [{ stem }];
 }
 
+/** `es` for `week-1.es.vtt`. */
+export const languageInName = (name: string): string | undefined => ownersOf(name).at(-1)?.lang;
+
 /** Sorts picked files into lectures, each with the subtitle files of its name, one a language. */
 export function pairFiles<F extends Named>(
   files: F[],

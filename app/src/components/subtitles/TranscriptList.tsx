@@ -1,0 +1,187 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  memo,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { subtitleText as text } from '../../constants/subtitles';
+import type { Store } from '../../lib/listeners';
+import type { PlaybackClock } from '../../lib/playbackClock';
+import { type Line, lineAt } from '../../lib/timeline';
+import { radius, shadows, space } from '../../lib/tokens';
+import type { Finds } from '../../lib/transcriptSearch';
+import { Button } from '../ui';
+import { CueRow } from './CueRow';
+import { CueText } from './CueText';
+import { usePlayhead } from './playhead';
+
+interface RowProps {
+  line: Line;
+  originals: Line[] | undefined;
+  finds: Finds | undefined;
+  originalFinds: Finds | undefined;
+  stressed: boolean;
+  current: Store<number>;
+  onPress(line: Line): void;
+}
+
+/** Each row listens for itself, so that the playhead draws only the row that it leaves and the one that it enters. */
+const TranscriptRow = memo(function TranscriptRow(props: RowProps) {
+  const { line, originals, finds, originalFinds, stressed, current, onPress } = props;
+  const isCurrent = useSyncExternalStore(current.subscribe, () => current.get() === line.index);
+  return (
+    <CueRow startMs={line.startMs} current={isCurrent} onPress={() => onPress(line)}>
+      <CueText text={line.text} lang={line.lang} matches={finds?.rangesIn(line)} stressed={stressed} />
+      {originals?.map((original, at) => (
+        <CueText
+          key={at}
+          variant="small"
+          color="subtle"
+          text={original.text}
+          lang={original.lang}
+          matches={originalFinds?.rangesIn(original)}
+          stressed={stressed}
+        />
+      ))}
+    </CueRow>
+  );
+});
+
+/** A browser reports no drag, and its scroll events are the same for our own scrolling, so this watches the input. */
+function watchScrolling(area: HTMLElement, onScroll: () => void): () => void {
+  const watching = new AbortController();
+  const options = { passive: true, signal: watching.signal };
+  const onKey = ({ key }: KeyboardEvent): unknown =>
+    /^(Arrow(Up|Down)|Page|Home|End|Tab)/.test(key) && onScroll();
+  const onScrollBar = ({ target }: Event): unknown => (target as Element).closest('button') ?? onScroll();
+  area.addEventListener('wheel', onScroll, options);
+  area.addEventListener('touchmove', onScroll, options);
+  area.addEventListener('keydown', onKey, options);
+  area.addEventListener('pointerdown', onScrollBar, options);
+  return () => watching.abort();
+}
+
+interface Props {
+  lines: Line[];
+  /** The original's lines for each row, when both languages show. */
+  originals: Line[][] | undefined;
+  finds: Finds | undefined;
+  originalFinds: Finds | undefined;
+  /** The match that the user has stepped to. Each new object scrolls there. */
+  found: { row: number } | undefined;
+  clock: PlaybackClock;
+  onSeek(ms: number): void;
+}
+
+/** Every line. It keeps the current one in view until the user scrolls or searches, then offers the way back. */
+export function TranscriptList(props: Props): ReactElement {
+  const { lines, originals, finds, originalFinds, found, clock, onSeek } = props;
+  const list = useRef<FlashListRef<Line>>(null);
+  const area = useRef<View>(null);
+  const shownRow = useRef(-Infinity);
+  const [loaded, setLoaded] = useState(false);
+  const [frame, setFrame] = useState('');
+  const [following, setFollowing] = useState(true);
+  const current = usePlayhead(
+    clock,
+    useCallback((ms: number) => lineAt(lines, ms), [lines]),
+  );
+
+  const leave = useCallback(() => {
+    shownRow.current = -Infinity;
+    setFollowing(false);
+  }, []);
+
+  const show = useCallback((row: number) => {
+    const animated = Math.abs(row - shownRow.current) <= 3;
+    shownRow.current = row;
+    void list.current?.scrollToIndex({ index: Math.max(0, row), viewPosition: 0.3, animated });
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS === 'web') return watchScrolling(area.current as unknown as HTMLElement, leave);
+  }, [leave]);
+
+  useEffect(() => {
+    if (!following || !loaded) return;
+    show(current.get());
+    return current.subscribe(show);
+  }, [following, loaded, current, show, frame, originals]);
+
+  useEffect(() => {
+    if (!found) return;
+    leave();
+    show(found.row);
+  }, [found, leave, show]);
+
+  const seek = useRef(onSeek);
+  useEffect(() => void (seek.current = onSeek));
+  const onPress = useCallback((line: Line) => {
+    seek.current(line.startMs);
+    setFollowing(true);
+  }, []);
+
+  const renderItem = useCallback(
+    ({ item: line }: { item: Line }) => (
+      <TranscriptRow
+        {...{ line, finds, originalFinds, current, onPress }}
+        originals={originals?.[line.index]}
+        stressed={found?.row === line.index}
+      />
+    ),
+    [originals, finds, originalFinds, found, current, onPress],
+  );
+
+  return (
+    <View style={styles.fill}>
+      <View
+        ref={area}
+        role="region"
+        aria-label={text.transcript}
+        onLayout={({ nativeEvent: { layout } }) => setFrame(`${layout.width} ${layout.height}`)}
+        style={styles.fill}
+      >
+        <FlashList
+          ref={list}
+          data={lines}
+          renderItem={renderItem}
+          onLoad={() => setLoaded(true)}
+          onScrollBeginDrag={leave}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+          maintainVisibleContentPosition={unanchored}
+          contentContainerStyle={styles.content}
+        />
+      </View>
+      {!following && (
+        <Button
+          compact
+          icon="locate"
+          label={text.follow}
+          onPress={() => setFollowing(true)}
+          style={styles.back}
+        />
+      )}
+    </View>
+  );
+}
+
+const unanchored = { disabled: true };
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // The last line can scroll clear of the button.
+  content: { paddingHorizontal: space.sm, paddingBottom: 72 },
+  back: {
+    position: 'absolute',
+    bottom: space.ms,
+    alignSelf: 'center',
+    borderRadius: radius.pill,
+    boxShadow: shadows.floating,
+  },
+});

@@ -1,0 +1,4 @@
+export { SubtitleOverlay } from './SubtitleOverlay';
+export { SubtitlePicker } from './SubtitlePicker';
+export { Transcript } from './Transcript';
+export { TranslationStatus } from './TranslationStatus';

@@ -1,0 +1,17 @@
+import { useEffect, useMemo } from 'react';
+import { createStore, type Store } from '../../lib/listeners';
+import type { PlaybackClock } from '../../lib/playbackClock';
+
+/**
+ * A value that follows the playhead, as a store that speaks only when the value changes. `read` is given the last
+ * value, to return if nothing has, and must keep its identity between renders.
+ */
+export function usePlayhead<T>(clock: PlaybackClock, read: (ms: number, last?: T) => T): Store<T> {
+  const store = useMemo(() => createStore(read(clock.now())), [clock, read]);
+  useEffect(() => {
+    const update = (): void => store.set(read(clock.now(), store.get()));
+    update();
+    return clock.subscribe(update);
+  }, [clock, read, store]);
+  return store;
+}

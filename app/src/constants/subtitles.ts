@@ -1,0 +1,68 @@
+import { limits } from '@vlm/contract/limits';
+import { formatBytes, formatCount } from '../lib/format';
+
+export const subtitleText = {
+  title: 'Subtitles',
+  language: 'Language',
+  off: 'Off',
+  original: 'Original',
+  machine: 'Machine-translated',
+  translate: 'Translate…',
+  translateInto: 'Translate into',
+  searchLanguages: 'Search languages',
+  ready: 'Ready',
+  quality: { fair: 'Fair quality', rough: 'Rough quality' },
+  size: 'Size',
+  sizes: { small: 'Small', medium: 'Medium', large: 'Large', largest: 'Largest' },
+  both: 'Show the original too',
+
+  translating: (name: string): string => `Translating into ${name}`,
+  preparing: (name: string): string => `Getting ${name} ready on the server`,
+  percent: (share: number): string => `${Math.floor(share * 100)}%`,
+  translationOffline: (name: string): string => `Translation into ${name} goes on when you are back online.`,
+
+  transcript: 'Transcript',
+  none: 'No subtitles',
+  noneHint: 'This video has no subtitles, so it has no transcript and search skips it.',
+  searchTranscript: 'Search the transcript',
+  position: (at: number, count: number): string => (count ? `${at} of ${count}` : 'No matches'),
+  previous: 'Previous match',
+  next: 'Next match',
+  follow: 'Back to current line',
+
+  searchCourse: 'Search what is said in the videos',
+  keepTyping: `Type at least ${limits.searchMin} characters`,
+  tooLong: `A search can have up to ${limits.searchMax} characters`,
+  noHits: 'No matches',
+  noHitsHint: 'Try fewer or other words. Videos without subtitles are not searched.',
+  hits: (count: number): string => formatCount(count, 'match', 'matches'),
+  cut: `Showing the first ${limits.searchHits} matches. Add a word to narrow the search.`,
+} as const;
+
+export const trackText = {
+  instructorsOnly: "Only the course's instructors can change subtitles.",
+  emptyHint: 'Add a WebVTT or SRT file, so that students can read, search and translate this lecture.',
+  add: 'Add subtitles',
+  chooseAnother: 'Choose another file',
+  offline: 'Subtitles can be changed when you are back online.',
+  tooLarge: (name: string): string =>
+    `${name} is larger than the limit of ${formatBytes(limits.subtitleBytes)} for a subtitle file.`,
+  language: 'Language of the file',
+  languageMissing: 'Choose the language that the file is in.',
+  upload: 'Upload',
+  replaces: (name: string): string => `This replaces the ${name} subtitles.`,
+  dropsTranslations: 'The machine translations made from them go too, and are made again when asked for.',
+  saved: (name: string, count: number): string => `${name} subtitles saved: ${formatCount(count, 'cue')}`,
+  check: 'If the letters look wrong, save the file as UTF-8 and upload it again.',
+  cues: (count: number): string => formatCount(count, 'cue'),
+  actions: (name: string): string => `Actions for ${name}`,
+  replace: 'Replace with a file',
+  download: { vtt: 'Download as WebVTT', srt: 'Download as SRT' },
+  remove: 'Remove',
+  removeTitle: (name: string): string => `Remove the ${name} subtitles?`,
+  removeHint: 'Students can no longer read or search them.',
+  removeSourceHint: 'Students can no longer read or search them, or the machine translations made from them.',
+  failedTitle: 'The subtitle file could not be read',
+  retryWithout: 'Retry without this file',
+  retried: 'The video is on its way again. Students are notified when it is ready.',
+} as const;

@@ -1,0 +1,120 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Course } from '@vlm/contract/courses';
+import type { Track } from '@vlm/contract/subtitles';
+import { translationRoutes } from '@vlm/contract/translations';
+import type { VideoDetail } from '@vlm/contract/videos';
+import { getLocales } from 'expo-localization';
+import { useMemo, useSyncExternalStore } from 'react';
+import { subtitleText } from '../constants/subtitles';
+import type { PlaybackClock } from '../lib/playbackClock';
+import {
+  languageName,
+  likeliestFirst,
+  type SubtitleChoices,
+  type Subtitles,
+  trackFor,
+} from '../lib/subtitles';
+import type { Line } from '../lib/timeline';
+import { changeSubtitleChoices as change, subtitleChoices } from '../services/subtitleChoices';
+import { loadCues } from '../services/transcripts';
+import { useRouteQuery } from './api';
+import { useTranslation } from './translation';
+
+const RECENT_LANGUAGES = 5;
+
+export const useSubtitleChoices = (): SubtitleChoices =>
+  useSyncExternalStore(subtitleChoices.subscribe, subtitleChoices.get);
+
+function useLines(video: VideoDetail, track: Track | undefined): UseQueryResult<Line[]> {
+  return useQuery({
+    queryKey: ['lines', track?.revision],
+    enabled: !!track,
+    meta: { courseId: video.courseId, persist: false },
+    queryFn: async ({ signal }) =>
+      (await loadCues(video, track!, signal)).map((cue) => ({ ...cue, lang: track!.lang })),
+    // The device may have them.
+    networkMode: 'offlineFirst',
+    staleTime: Infinity,
+  });
+}
+
+function useTargets(video: VideoDetail, recent: string[], enabled: boolean): Subtitles['targets'] {
+  const { data, error, isPaused, refetch } = useRouteQuery(translationRoutes.languages, {
+    query: { source: video.sourceLang },
+    enabled,
+    staleTime: 3_600_000,
+  });
+  const items = useMemo(() => {
+    const device = getLocales().map(({ languageTag }) => languageTag);
+    return (
+      data && likeliestFirst(data.items, [...device, ...recent, ...video.tracks.map(({ lang }) => lang)])
+    );
+  }, [data, recent, video.tracks]);
+  return enabled ? { items, error, isPaused, refetch } : undefined;
+}
+
+/** A video's subtitles in the student's language, which the server translates if the video lacks it. */
+export function useSubtitles(
+  video: VideoDetail,
+  course: Course | undefined,
+  clock: PlaybackClock,
+): Subtitles {
+  const choices = useSubtitleChoices();
+  const { sourceLang } = video;
+  const translationOn = course?.settings.translationEnabled;
+  const tracks = video.tracks.filter(({ origin }) => origin === 'person' || translationOn !== false);
+  const source = tracks.find(({ lang }) => lang === sourceLang);
+  const canTranslate = !!source && !!translationOn;
+  const track = choices.lang ? trackFor(tracks, choices.lang) : source;
+  const lang = track?.lang ?? ((canTranslate && choices.lang) || sourceLang);
+  const foreign = lang !== sourceLang;
+  const machine = foreign && track?.origin !== 'person';
+
+  const original = useLines(video, source);
+  const chosen = useLines(video, track ?? source);
+  const translation = useTranslation(
+    { video, lang, sourceRevision: source?.revision, enabled: foreign && !track },
+    clock,
+  );
+  const whole = track && chosen.data;
+  const partial = machine && translation.lines?.size ? translation.lines : undefined;
+  const lines = useMemo(
+    () => whole ?? (partial ? original.data?.map((line) => partial.get(line.index) ?? line) : original.data),
+    [whole, partial, original.data],
+  );
+  const translated = foreign && lines !== original.data;
+
+  /** Why a track that the video has is not showing. */
+  function trouble(): Subtitles['translation'] {
+    if (!foreign || whole) return undefined;
+    if (chosen.isPaused) return { state: 'offline', lang };
+    const retry = (): void => void chosen.refetch();
+    return chosen.error ? { state: 'failed', message: chosen.error.message, retry } : undefined;
+  }
+
+  function choose(tag: string): void {
+    if (tag === sourceLang) return change({ visible: true, lang: null });
+    const recent = [...new Set([tag, ...choices.recent])].slice(0, RECENT_LANGUAGES);
+    change({ visible: true, lang: tag, recent });
+    if (tag === lang && translation.status?.state === 'failed') translation.status.retry?.();
+  }
+
+  return {
+    available: !!source,
+    visible: choices.visible,
+    label: source && choices.visible ? languageName(lang) : subtitleText.off,
+    tracks,
+    sourceLang,
+    lang,
+    machine: machine && translated,
+    lines,
+    loading: original,
+    originals: translated && choices.both ? original.data : undefined,
+    translation: track ? trouble() : translation.status,
+    targets: useTargets(video, choices.recent, canTranslate),
+    choices,
+    change,
+    choose,
+    toggle: () => change({ visible: !subtitleChoices.get().visible }),
+  };
+}

@@ -1,0 +1,60 @@
+import { countLeading } from '@vlm/contract/search';
+import type { Cue } from '@vlm/contract/subtitles';
+
+/** A cue with its language, which differs within a track while that is being translated. */
+export interface Line extends Cue {
+  lang: string;
+}
+
+/** About a frame: a cue is drawn on the frame that it starts in, and a seek that lands a hair early still shows it. */
+const LEAD_MS = 20;
+
+/** The last of `lines`, which are in order of start, to have begun at `ms`; -1 before the first. */
+export const lineAt = (lines: readonly Cue[], ms: number): number =>
+  countLeading(lines.length, (index) => lines[index]!.startMs <= ms + LEAD_MS) - 1;
+
+/** Gives the lines that are on screen at some moment from `fromMs` to `toMs`, in order of start. */
+export function timelineOf<T extends Cue>(lines: readonly T[]): (fromMs: number, toMs?: number) => T[] {
+  let latest = 0;
+  const latestEnds = lines.map(({ endMs }) => (latest = Math.max(latest, endMs)));
+  return (fromMs, toMs = fromMs) => {
+    const over = countLeading(lines.length, (index) => latestEnds[index]! <= fromMs + LEAD_MS);
+    return lines.slice(over, lineAt(lines, toMs) + 1).filter(({ endMs }) => endMs > fromMs + LEAD_MS);
+  };
+}
+
+/** The longest step of the playhead that counts as a stalled frame, and the fastest that playback moves it. */
+const STALL_MS = 2000;
+const FASTEST_RATE = 3;
+const LATE_SHOW_MS = 200;
+
+/**
+ * Gives the lines to show, when asked on every frame with the playhead and the wall clock. A line that began and
+ * ended while the device was too busy to draw is shown late, where one that a seek jumped over is not.
+ */
+export function readerOf<T extends Cue>(lines: readonly T[]): (ms: number, wallMs: number) => T[] {
+  const during = timelineOf(lines);
+  let last = { ms: -Infinity, wallMs: -Infinity };
+  let late = { lines: [] as T[], fromMs: 0 };
+  return (ms, wallMs) => {
+    const [step, waited] = [ms - last.ms, wallMs - last.wallMs];
+    const current = during(ms);
+    if (step > 0 && step <= waited * FASTEST_RATE && Math.max(step, waited) < STALL_MS) {
+      const seen = [...during(last.ms), ...current];
+      const missed = during(last.ms, ms).filter((line) => !seen.includes(line));
+      if (missed.length > 0) late = { lines: missed, fromMs: ms };
+    }
+    if (ms < late.fromMs || ms >= late.fromMs + LATE_SHOW_MS) late.lines = [];
+    last = { ms, wallMs };
+    return [...late.lines, ...current];
+  };
+}
+
+/** For each of `originals`, the place in `lines` of the line that says the same. */
+export function pairUp(lines: readonly Cue[], originals: readonly Cue[]): number[] {
+  return originals.map(({ startMs, endMs }, index) =>
+    lines[index]?.startMs === startMs && lines[index].endMs === endMs
+      ? index
+      : Math.max(0, lineAt(lines, (startMs + endMs) / 2)),
+  );
+}
