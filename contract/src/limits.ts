@@ -6,6 +6,7 @@ export const limits = {
   cueText: 10_000,
   jsonBytes: 1024 * 1024,
   rosterBytes: 10 * 1024 * 1024,
+  rosterRows: 100_000,
   courseName: 80,
   courseDescription: 2000,
   personName: 100,

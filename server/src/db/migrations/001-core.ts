@@ -31,7 +31,12 @@ async function createPeople({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('userId', 'text', (column) => ownedBy('users')(column).primaryKey())
     .addColumn('hash', 'text', (column) => column.notNull().unique())
     .addColumn('expiresAt', 'bigint', required)
+    .addColumn('mailedHash', 'text', (column) => column.unique())
+    .addColumn('mailDueAt', 'bigint')
+    .addColumn('mailOrigin', 'text')
+    .addColumn('mailError', 'text')
     .execute();
+  await schema.createIndex('codesByMailDue').on('codes').column('mailDueAt').execute();
   await schema
     .createTable('signIns')
     .addColumn('id', 'text', primary)

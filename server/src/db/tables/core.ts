@@ -73,12 +73,25 @@ export interface FileRow {
   createdAt: number;
 }
 
+export interface CodeRow {
+  userId: string;
+  hash: string;
+  expiresAt: number;
+  /** A mail carries a second code, made as it is sent, so that no code is ever stored. Using either ends both. */
+  mailedHash: string | null;
+  /** Null when no mail is waiting. */
+  mailDueAt: number | null;
+  /** The server's address, for the link in the mail. */
+  mailOrigin: string | null;
+  mailError: string | null;
+}
+
 export interface CoreTables {
   meta: { key: string; value: string };
   institutions: { id: string; name: string; createdAt: number };
   users: UserRow;
   /** At most one invite or reset code a user. */
-  codes: { userId: string; hash: string; expiresAt: number };
+  codes: CodeRow;
   signIns: { id: string; userId: string; generation: number; expiresAt: number };
   signInTries: { key: string; tries: number; expiresAt: number };
   courses: CourseRow;

@@ -23,11 +23,28 @@ export function hashCode(typed: string): string {
   return createHash('sha256').update(plain).digest('hex');
 }
 
-/** A new single-use code for each user, in their order, replacing any they had. At most 5,000 users a call. */
-export async function issueCodes(ctx: Context, userIds: string[]): Promise<string[]> {
-  const expiresAt = ctx.clock.now() + CODE_DAYS * DAY;
+/**
+ * A new single-use code for each user, in their order, replacing any they had. With `mailOrigin`, each is also due
+ * a mail with a link to that address. At most 2,000 users a call.
+ */
+export async function issueCodes(ctx: Context, userIds: string[], mailOrigin?: string): Promise<string[]> {
+  const now = ctx.clock.now();
+  const shared = {
+    expiresAt: now + CODE_DAYS * DAY,
+    mailDueAt: mailOrigin ? now : null,
+    mailOrigin: mailOrigin ?? null,
+    mailedHash: null,
+    mailError: null,
+  };
   const issued = userIds.map((userId) => ({ userId, code: newCode() }));
-  const rows = issued.map(({ userId, code }) => ({ userId, hash: hashCode(code), expiresAt }));
+  const rows = issued.map(({ userId, code }) => ({ ...shared, userId, hash: hashCode(code) }));
   if (rows.length > 0) await queries.saveCodes(ctx.db, rows);
   return issued.map(({ code }) => code);
+}
+
+/** A second code, for a mail, that stands for the one with this hash. */
+export async function addMailedCode(ctx: Context, hash: string): Promise<string> {
+  const code = newCode();
+  await queries.saveMailedHash(ctx.db, hash, hashCode(code));
+  return code;
 }

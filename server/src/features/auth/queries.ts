@@ -55,20 +55,27 @@ export async function saveCodes(db: Db, codes: Tables['codes'][]): Promise<void>
       clash.column('userId').doUpdateSet((eb) => ({
         hash: eb.ref('excluded.hash'),
         expiresAt: eb.ref('excluded.expiresAt'),
+        mailDueAt: eb.ref('excluded.mailDueAt'),
+        mailOrigin: eb.ref('excluded.mailOrigin'),
+        mailedHash: null,
+        mailError: null,
       })),
     )
     .execute();
 }
 
-export const hasCode = async (db: Db, hash: string, now: number): Promise<boolean> =>
-  (
-    await db
-      .selectFrom('codes')
-      .select('userId')
-      .where('hash', '=', hash)
-      .where('expiresAt', '>', now)
-      .execute()
-  ).length > 0;
+export async function saveMailedHash(db: Db, hash: string, mailedHash: string): Promise<void> {
+  await db.updateTable('codes').set({ mailedHash }).where('hash', '=', hash).execute();
+}
+
+/** The row that a code's hash belongs to, whether the code was shown or mailed. */
+export const findCode = (db: Db, hash: string, now: number): Promise<{ hash: string } | undefined> =>
+  db
+    .selectFrom('codes')
+    .select('hash')
+    .where((eb) => eb('hash', '=', hash).or('mailedHash', '=', hash))
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
 
 export const takeCode = (
   db: Db,

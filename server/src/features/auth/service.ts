@@ -13,7 +13,7 @@ import { hashCode } from './codes';
 import * as queries from './queries';
 import { endSessionsOf, openSession } from './sessions';
 
-export { CODE_DAYS, issueCodes } from './codes';
+export { addMailedCode, CODE_DAYS, issueCodes } from './codes';
 export { findUser, toUser } from './queries';
 export { authenticate, callerOf, endSession, endSessionsOf, openSession, refreshSession } from './sessions';
 
@@ -138,11 +138,11 @@ export async function redeemCode(
   { code, password }: { code: string; password: string },
 ): Promise<Session> {
   const wrong = invalid('That code is wrong, used or out of date. Ask your admin for a new one.');
-  const codeHash = hashCode(code);
-  if (!(await queries.hasCode(ctx.db, codeHash, ctx.clock.now()))) throw wrong;
+  const found = await queries.findCode(ctx.db, hashCode(code), ctx.clock.now());
+  if (!found) throw wrong;
   const passwordHash = await hashPassword(password);
   return transact(ctx, async (tx) => {
-    const taken = await queries.takeCode(tx.db, 'hash', codeHash);
+    const taken = await queries.takeCode(tx.db, 'hash', found.hash);
     if (!taken) throw wrong;
     return openSession(tx, await setPassword(tx, taken.userId, passwordHash));
   });

@@ -1,7 +1,6 @@
 import { limits } from '@vlm/contract/limits';
 import type { Cue, SubtitleFormat } from '@vlm/contract/subtitles';
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
+import { decodeText } from '../../decode';
 import { type Refusal, unusableFile } from '../../errors';
 import { plainLines } from './markup';
 import { looksLikeTiming, readTiming, type Timing } from './timing';
@@ -124,11 +123,7 @@ function parse(source: string): Cue[] {
 
 /** The cues of a WebVTT or SRT file in time order, or a refusal with the cause and line. None is dropped silently. */
 export function readSubtitles(bytes: Buffer): Cue[] {
-  const detected = chardet.detect(bytes, {
-    maxBytes: limits.subtitleBytes,
-    encodingEra: chardet.EncodingEra.MODERN_WEB,
-  });
-  const encoding = detected.encoding?.replace('-SIG', '') ?? '';
-  if (!iconv.encodingExists(encoding)) throw notSubtitles();
-  return parse(iconv.decode(bytes, encoding));
+  const text = decodeText(bytes);
+  if (text === undefined) throw notSubtitles();
+  return parse(text);
 }
