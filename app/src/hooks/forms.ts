@@ -4,24 +4,26 @@ import { useEffect, useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { commonText } from '../constants/common';
-import { confirm } from '../lib/feedback';
+import { confirm, type Question } from '../lib/feedback';
 
 /** A form checked by a schema, so that the app and the server apply the same rules. */
 export function useSchemaForm<In extends FieldValues, Out extends FieldValues>(
   schema: z.ZodType<Out, In>,
-  defaultValues: DefaultValues<In>,
+  defaultValues: NoInfer<DefaultValues<In>>,
 ): UseFormReturn<In, unknown, Out> {
   return useForm<In, unknown, Out>({ resolver: zodResolver(schema), defaultValues });
 }
 
 /** Asks before unsaved input is left behind. After a save, navigate inside the returned function. */
-export function useLeaveGuard(dirty: boolean): (navigate: () => void) => void {
+export function useLeaveGuard(
+  dirty: boolean,
+  question: Question = commonText.discard,
+): (navigate: () => void) => void {
   const navigation = useNavigation();
   const released = useRef(false);
   usePreventRemove(dirty, async ({ data: { action } }) => {
     // A reset is the app's own doing: the course is gone.
-    if (released.current || action.type === 'RESET' || (await confirm(commonText.discard)))
-      navigation.dispatch(action);
+    if (released.current || action.type === 'RESET' || (await confirm(question))) navigation.dispatch(action);
   });
   return (navigate) => {
     released.current = true;

@@ -1,11 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { Course, CourseSettings } from '@vlm/contract/courses';
+import type { Notification } from '@vlm/contract/notifications';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/ui';
 import { courseText } from '../constants/courses';
+import { useMarkSeen } from '../hooks/notifications';
 import { colors, fonts, sizes } from '../lib/tokens';
 import { BoardScreen } from '../screens/BoardScreen';
 import { ChatScreen } from '../screens/ChatScreen';
@@ -36,9 +38,21 @@ const tabs: TabEntry[] = [
   { name: 'Files', icon: 'folder', Content: FilesScreen, setting: 'filesEnabled' },
 ];
 
-/** On the web a tab that is left only moves behind the others, where the keyboard would still reach it. */
-function Scene({ children }: { children: ReactNode }): ReactElement {
-  const hidden = !useIsFocused() && Platform.OS === 'web';
+/** The targets of notifications that have no screen of their own. */
+const listedTargets: Partial<Record<CourseTab, Notification['targetType']>> = {
+  Grades: 'gradeItem',
+  Files: 'file',
+};
+
+function Scene({
+  courseId,
+  tab,
+  children,
+}: TabProps & { tab: CourseTab; children: ReactNode }): ReactElement {
+  const focused = useIsFocused();
+  useMarkSeen((one) => focused && one.courseId === courseId && listedTargets[tab] === one.targetType);
+  // On the web a tab that is left only moves behind the others, where the keyboard would still reach it.
+  const hidden = !focused && Platform.OS === 'web';
   return <View style={[styles.scene, hidden && hiddenOnWeb]}>{children}</View>;
 }
 
@@ -48,7 +62,11 @@ function CourseTabs({ course }: { course: Course }): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="none"
-      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      screenLayout={({ route, children }) => (
+        <Scene courseId={course.id} tab={route.name}>
+          {children}
+        </Scene>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

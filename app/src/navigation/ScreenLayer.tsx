@@ -1,13 +1,27 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Feedback } from '../components/ui/Feedback';
+import { useIsSignedIn } from '../contexts/session';
+import { useMarkSeen } from '../hooks/notifications';
+import { NotificationBanner } from '../screens/NotificationBanner';
+
+/** Where a banner would only repeat the screen, or a stray tap on it would cost quiz time. */
+const undisturbed = ['Notifications', 'QuizTaking'];
+
+function Notices(): ReactElement | null {
+  const { name, params = {} } = useRoute();
+  useMarkSeen(({ targetId }) => Object.values(params).includes(targetId));
+  return undisturbed.includes(name) ? null : <NotificationBanner />;
+}
 
 /** What floats over a screen. It belongs to the screen in front, as iOS shows nothing of the root over a modal. */
 export function ScreenLayer({ children }: { children: ReactNode }): ReactElement {
   const focused = useIsFocused();
+  const isSignedIn = useIsSignedIn();
   return (
     <>
       {children}
+      {focused && isSignedIn && <Notices />}
       {focused && <Feedback />}
     </>
   );

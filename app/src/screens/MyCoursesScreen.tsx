@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react';
+import { Bell } from '../components/Bell';
 import { CourseCard } from '../components/CourseCard';
 import { Logo } from '../components/Logo';
 import { Button, IconButton, Inline, List, Menu, Screen, Text } from '../components/ui';
 import { courseText as text } from '../constants/courses';
 import { useSession } from '../contexts/session';
 import { useCourses } from '../hooks/courses';
+import { useUnreadCount } from '../hooks/notifications';
 import type { ScreenProps } from '../navigation/routes';
+import { UnsentNotice } from './UnsentScreen';
 
 export function MyCoursesScreen({ navigation }: ScreenProps<'MyCourses'>): ReactElement {
   const { user } = useSession();
   const courses = useCourses();
+  const unread = useUnreadCount();
   const isAdmin = user.role === 'admin';
 
   const tools = user.role !== 'student' && (
@@ -52,12 +56,15 @@ export function MyCoursesScreen({ navigation }: ScreenProps<'MyCourses'>): React
       subtitle={user.institutionName}
       leading={<Logo size={32} />}
       actions={
-        <IconButton
-          icon="person-circle-outline"
-          size={26}
-          label={text.account}
-          onPress={() => navigation.navigate('Account')}
-        />
+        <>
+          <Bell unread={unread} onPress={() => navigation.navigate('Notifications')} />
+          <IconButton
+            icon="person-circle-outline"
+            size={26}
+            label={text.account}
+            onPress={() => navigation.navigate('Account')}
+          />
+        </>
       }
     >
       <List
@@ -68,6 +75,7 @@ export function MyCoursesScreen({ navigation }: ScreenProps<'MyCourses'>): React
           <>
             <Text variant="heading">{text.greeting(user.displayName)}</Text>
             {tools}
+            <UnsentNotice />
           </>
         }
         empty={{

@@ -31,6 +31,7 @@ export async function checkConnection(): Promise<void> {
  * ask: a campus network may lack internet, and a connected phone may still not reach the server.
  */
 export function watchConnection(): Unsubscribe {
+  onlineManager.setOnline(onlineStore.get());
   onlineManager.setEventListener(onlineStore.subscribe);
   const appState = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');

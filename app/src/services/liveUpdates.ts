@@ -4,12 +4,14 @@ import { notificationRoutes } from '@vlm/contract/notifications';
 import { createSignal, type Unsubscribe } from '../lib/listeners';
 import { courseOf, queryClient, queryGone, refreshRoutes, refreshTopic, refreshWhere } from '../lib/queries';
 import { dropCourse } from '../lib/userData';
+import { pushChannel } from './push';
 import { socket } from './socket';
 
 /** Fires with a course that was deleted, or that the user may no longer see. */
 export const courseLost = createSignal<string>();
 
-const refreshOverview = (): Promise<void> => refreshRoutes(courseRoutes.list, notificationRoutes.list);
+/** The course list with its badges, and the notifications. */
+export const refreshOverview = (): Promise<void> => refreshRoutes(courseRoutes.list, notificationRoutes.list);
 
 export function loseCourse(courseId: string): void {
   courseLost.emit(courseId);
@@ -33,6 +35,7 @@ export function followChanges(): Unsubscribe {
         void refreshWhere((query) => courseOf(query) === courseId && query.meta?.topic !== undefined);
     }),
     socket.on('account', () => refreshRoutes(authRoutes.me, courseRoutes.list)),
+    pushChannel.onNotification(refreshOverview),
     socket.onConnect(() => refreshWhere(() => true)),
     queryGone.subscribe(([path, params]) => {
       if (path === courseRoutes.get.path) loseCourse((params as { id: string }).id);

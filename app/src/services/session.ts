@@ -30,12 +30,12 @@ export async function enterSession(session: Session): Promise<void> {
 }
 
 /** Signs out on this device, whether or not the server can be told, and removes the user's data from it. */
-export async function signOut(): Promise<void> {
-  const session = sessionStore.get();
-  if (!session) return;
-  call(authRoutes.signOut, { body: { refreshToken: session.refreshToken } }).catch(() => {});
+export async function signOut(userId: string): Promise<void> {
+  // Deleting an account may have ended the sign-in already.
+  const refreshToken = sessionStore.get()?.refreshToken;
+  if (refreshToken) call(authRoutes.signOut, { body: { refreshToken } }).catch(() => {});
   stopUserServices();
   forgetLink();
   await saveSession(null);
-  await wipeUserData(session.user.id);
+  await wipeUserData(userId);
 }

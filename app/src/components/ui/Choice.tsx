@@ -77,7 +77,7 @@ interface GroupProps<T extends string> {
   hideLabel?: boolean;
   options: readonly Option<T>[];
   value: T | undefined;
-  onChange(value: T): void;
+  onChange(value: NoInfer<T>): void;
   /** Pills that wrap, in place of rows. */
   chips?: boolean;
   disabled?: boolean;

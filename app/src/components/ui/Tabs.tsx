@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 interface Props<T extends string> {
   options: readonly Option<T>[];
   value: T;
-  onChange(value: T): void;
+  onChange(value: NoInfer<T>): void;
 }
 
 export function Tabs<T extends string>({ options, value, onChange }: Props<T>): ReactElement {
