@@ -4,9 +4,10 @@ import type { Track } from '@vlm/contract/subtitles';
 import { translationRoutes } from '@vlm/contract/translations';
 import type { VideoDetail } from '@vlm/contract/videos';
 import { getLocales } from 'expo-localization';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { subtitleText } from '../constants/subtitles';
 import type { PlaybackClock } from '../lib/playbackClock';
+import { preferences } from '../lib/preferences';
 import {
   languageName,
   likeliestFirst,
@@ -15,15 +16,15 @@ import {
   trackFor,
 } from '../lib/subtitles';
 import type { Line } from '../lib/timeline';
-import { changeSubtitleChoices as change, subtitleChoices } from '../services/subtitleChoices';
 import { loadCues } from '../services/transcripts';
 import { useRouteQuery } from './api';
+import { usePreferences } from './preferences';
 import { useTranslation } from './translation';
 
 const RECENT_LANGUAGES = 5;
 
-export const useSubtitleChoices = (): SubtitleChoices =>
-  useSyncExternalStore(subtitleChoices.subscribe, subtitleChoices.get);
+const change = (choices: Partial<SubtitleChoices>): void =>
+  preferences.update({ subtitles: { ...preferences.get().subtitles, ...choices } });
 
 function useLines(video: VideoDetail, track: Track | undefined): UseQueryResult<Line[]> {
   return useQuery({
@@ -59,7 +60,7 @@ export function useSubtitles(
   course: Course | undefined,
   clock: PlaybackClock,
 ): Subtitles {
-  const choices = useSubtitleChoices();
+  const choices = usePreferences().subtitles;
   const { sourceLang } = video;
   const translationOn = course?.settings.translationEnabled;
   const tracks = video.tracks.filter(({ origin }) => origin === 'person' || translationOn !== false);
@@ -115,6 +116,6 @@ export function useSubtitles(
     choices,
     change,
     choose,
-    toggle: () => change({ visible: !subtitleChoices.get().visible }),
+    toggle: () => change({ visible: !preferences.get().subtitles.visible }),
   };
 }

@@ -9,8 +9,7 @@ import type { TranslationState } from '../lib/subtitles';
 import type { Line } from '../lib/timeline';
 
 const POLL_MS = 400;
-/** The server hears of the playhead again once it has left this span around where it was. */
-const BEHIND_MS = 1000;
+/** The server hears of the playhead again once it has gone back, or this far on. */
 const AHEAD_MS = 10_000;
 
 interface Followed extends TranslationJob {
@@ -25,8 +24,8 @@ const isUnderWay = (job?: Followed): job is Followed => job?.state === 'queued' 
 /** Starts, joins or retries the job if need be, and collects the cues that it has finished since `before`. */
 async function step(id: string, lang: string, atMs: number, signal: AbortSignal, before?: Followed) {
   const going = isUnderWay(before) ? before : undefined;
-  const near = going && atMs > going.fromMs - BEHIND_MS && atMs < going.fromMs + AHEAD_MS;
-  const fromMs = near ? going.fromMs : Math.max(0, Math.round(atMs));
+  const near = going && atMs >= going.fromMs && atMs < going.fromMs + AHEAD_MS;
+  const fromMs = near ? going.fromMs : Math.max(0, Math.floor(atMs));
   if (!near)
     await call(translationRoutes.request, { params: { id }, body: { targetLang: lang, fromMs }, signal });
 

@@ -1,21 +1,13 @@
 import { describeLanguage } from '@vlm/contract/languages';
 import type { Track } from '@vlm/contract/subtitles';
 import type { Language } from '@vlm/contract/translations';
+import type { Preferences } from './preferences';
 import type { Line } from './timeline';
 
 /** Each size as a multiple of the usual one. */
 export const subtitleScales = { small: 0.8, medium: 1, large: 1.3, largest: 1.7 } as const;
 
-export interface SubtitleChoices {
-  visible: boolean;
-  /** `null` is each video's own language. */
-  lang: string | null;
-  size: keyof typeof subtitleScales;
-  /** Shows the original beneath another language. */
-  both: boolean;
-  /** The languages chosen last, latest first. */
-  recent: string[];
-}
+export type SubtitleChoices = Preferences['subtitles'];
 
 export type TranslationState =
   | { state: 'preparing' | 'translating'; lang: string; progress: number }

@@ -6,7 +6,7 @@ export interface Line extends Cue {
   lang: string;
 }
 
-/** About a frame: a cue is drawn on the frame that it starts in, and a seek that lands a hair early still shows it. */
+/** Makes up for the wait for the clock's next tick, and for a seek that lands a hair early. */
 const LEAD_MS = 20;
 
 /** The last of `lines`, which are in order of start, to have begun at `ms`; -1 before the first. */
@@ -23,29 +23,27 @@ export function timelineOf<T extends Cue>(lines: readonly T[]): (fromMs: number,
   };
 }
 
-/** The longest step of the playhead that counts as a stalled frame, and the fastest that playback moves it. */
+/** The longest step of the playhead that counts as a stall of the device. */
 const STALL_MS = 2000;
-const FASTEST_RATE = 3;
 const LATE_SHOW_MS = 200;
 
 /**
- * Gives the lines to show, when asked on every frame with the playhead and the wall clock. A line that began and
- * ended while the device was too busy to draw is shown late, where one that a seek jumped over is not.
+ * Gives the lines to show, when asked at every tick of the clock. A line that began and ended while the device was
+ * too busy to draw is shown late, where one that the viewer `jumped` over is not.
  */
-export function readerOf<T extends Cue>(lines: readonly T[]): (ms: number, wallMs: number) => T[] {
+export function readerOf<T extends Cue>(lines: readonly T[]): (ms: number, jumped: boolean) => T[] {
   const during = timelineOf(lines);
-  let last = { ms: -Infinity, wallMs: -Infinity };
+  let lastMs = -Infinity;
   let late = { lines: [] as T[], fromMs: 0 };
-  return (ms, wallMs) => {
-    const [step, waited] = [ms - last.ms, wallMs - last.wallMs];
+  return (ms, jumped) => {
     const current = during(ms);
-    if (step > 0 && step <= waited * FASTEST_RATE && Math.max(step, waited) < STALL_MS) {
-      const seen = [...during(last.ms), ...current];
-      const missed = during(last.ms, ms).filter((line) => !seen.includes(line));
+    if (ms > lastMs && ms - lastMs < STALL_MS) {
+      const seen = new Set([...during(lastMs), ...current]);
+      const missed = during(lastMs, ms).filter((line) => !seen.has(line));
       if (missed.length > 0) late = { lines: missed, fromMs: ms };
     }
-    if (ms < late.fromMs || ms >= late.fromMs + LATE_SHOW_MS) late.lines = [];
-    last = { ms, wallMs };
+    if (jumped || ms < late.fromMs || ms >= late.fromMs + LATE_SHOW_MS) late.lines = [];
+    lastMs = ms;
     return [...late.lines, ...current];
   };
 }

@@ -10,7 +10,7 @@ import { EmptyState, Icon, Inline, List, Notice, Text } from '../components/ui';
 import { subtitleText as text } from '../constants/subtitles';
 import { useRouteQuery } from '../hooks/api';
 import { useDebounced } from '../hooks/forms';
-import { useSubtitleChoices } from '../hooks/subtitles';
+import { usePreferences } from '../hooks/preferences';
 import { colors, space } from '../lib/tokens';
 
 const TYPING_MS = 120;
@@ -23,7 +23,7 @@ function refusalOf(query: string): string | undefined {
 /** What is said in a course's videos, in their own languages and in the one that the student reads. */
 export function SearchResults({ courseId, typed }: { courseId: string; typed: string }): ReactElement {
   const navigation = useNavigation();
-  const { lang } = useSubtitleChoices();
+  const { lang } = usePreferences().subtitles;
   const q = useDebounced(typed.trim(), TYPING_MS);
   // Each text has a query of its own, so a slow reply cannot land on a newer one.
   const search = useRouteQuery(subtitleRoutes.search, {

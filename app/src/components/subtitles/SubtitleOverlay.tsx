@@ -14,7 +14,7 @@ function useShown(lines: Line[] | undefined, clock: PlaybackClock): Line[] {
   const read = useMemo(() => {
     const reader = readerOf(lines ?? []);
     return (ms: number, last?: Line[]): Line[] => {
-      const shown = reader(ms, Date.now()).slice(-MOST_LINES);
+      const shown = reader(ms, !last).slice(-MOST_LINES);
       return last?.length === shown.length && shown.every((line, at) => line === last[at]) ? last : shown;
     };
   }, [lines]);
