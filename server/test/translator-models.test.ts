@@ -53,7 +53,7 @@ async function decode(model: Model, cases) {
 
 describe.each(Object.entries(expected))('%s', (name, cases) => {
   test('agrees with the reference implementation, token for token, in fp32', async () => {
-    const model = await Model.load(await prepared(name, 'fp32'), 1);
+    const model = await Model.load(await prepared(name, 'fp32'));
     const rows = await decode(model, cases);
     expect(rows.map((row) => row.source)).toEqual(cases.map((each) => each.source));
     expect(rows.map((row) => [...row.forced, ...row.output])).toEqual(cases.map((each) => each.tokens));
@@ -61,7 +61,7 @@ describe.each(Object.entries(expected))('%s', (name, cases) => {
   });
 
   test('translates what it knows the same in 8 bits', async () => {
-    const model = await Model.load(await prepared(name), 1);
+    const model = await Model.load(await prepared(name));
     const known = cases.filter((each) => each.translation);
     const texts = (await decode(model, known)).map((row) => model.vocabulary.decode(row.output));
     expect(texts).toEqual(known.map((each) => each.translation.replace(/^__\w+__ /, '')));
@@ -130,7 +130,7 @@ describe('downloads', () => {
   test('two processes may fill one folder at once', async () => {
     const [a, b] = await Promise.all([newStore().prepare(id).folder, newStore().prepare(id).folder]);
     expect(a).toBe(b);
-    await (await Model.load(a, 1)).release();
+    await (await Model.load(a)).release();
   });
 
   test.each([false, true])(
@@ -197,7 +197,7 @@ describe('scheduling', () => {
 
   function engine(options = {}) {
     const replies = [];
-    const scheduler = new Scheduler({ threads: 1, models: 2, idleMs: Infinity, ...options }, (reply) =>
+    const scheduler = new Scheduler({ models: 2, idleMs: Infinity, ...options }, (reply) =>
       replies.push(reply),
     );
     return {

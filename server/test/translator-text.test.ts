@@ -178,6 +178,7 @@ describe('what must survive', () => {
     ['25 cells', '२५ कोशिकाएँ', true],
     ['3 million', '300万', true],
     ['at 7:10', 'à 7 h 10', true],
+    ['at 3:30 p.m.', 'um 15.30 Uhr', true],
     ['15 cells', '150 Zellen', false],
     ['2.5 g', '25 g', false],
     ['3 or 4 cells', '3 Zellen', false],

@@ -1,12 +1,12 @@
-import { availableParallelism } from 'node:os';
+import { availableParallelism, totalmem } from 'node:os';
 import { setTimeout } from 'node:timers/promises';
 import type { Cue } from '@vlm/contract/subtitles';
 import type { Logger } from 'pino';
 import type { Config } from '../../config';
 import { MINUTE } from '../clock';
 import { Agenda, type Item } from './agenda';
-import { Engine } from './engine/client';
 import type { EngineOptions } from './engine/messages';
+import { EnginePool } from './engine/pool';
 import { ModelStore } from './models/store';
 import type { Hop, Routing } from './routing';
 import { translateFaithfully } from './text/faithful';
@@ -14,15 +14,18 @@ import type { Task, Translator } from './translator';
 
 /** How often a job hands over its finished cues and looks at the playheads. */
 const TICK_MS = 200;
-/** A job's sentences in the engine at once: enough to fill a batch, few enough that jobs take turns. */
-const WINDOW = 128;
+/** A job's sentences in each process at once: enough to fill a batch, few enough that jobs take turns. */
+const WINDOW = 80;
+/** Twice what a process takes with two of the largest models. */
+const BYTES_PER_CORE = 4e9;
 
-const defaultOptions = (config: Config): EngineOptions => ({
-  // One core is left for the API.
-  threads: config.TRANSLATION_THREADS ?? Math.max(1, Math.min(4, availableParallelism() - 1)),
-  models: 3,
-  idleMs: 5 * MINUTE,
-});
+const engineOptions: EngineOptions = { models: 2, idleMs: 5 * MINUTE };
+
+/** Leaves a core for the API, and half of the memory. */
+function defaultCores(): number {
+  const memory = Math.min(totalmem(), process.constrainedMemory() || Infinity);
+  return Math.max(1, Math.min(4, availableParallelism() - 1, Math.floor(memory / BYTES_PER_CORE)));
+}
 
 async function prepareModels(store: ModelStore, hops: Hop[], task: Task): Promise<void> {
   if (hops.every((hop) => store.has(hop))) return;
@@ -35,14 +38,11 @@ async function prepareModels(store: ModelStore, hops: Hop[], task: Task): Promis
   await task.onModelProgress(1);
 }
 
-export function neuralTranslator(
-  config: Config,
-  routing: Routing,
-  log: Logger,
-  options = defaultOptions(config),
-): Translator {
+export function neuralTranslator(config: Config, routing: Routing, log: Logger): Translator {
   const store = new ModelStore(config);
-  const engine = new Engine(options, log);
+  const cores = config.TRANSLATION_THREADS ?? defaultCores();
+  const engine = new EnginePool(cores, engineOptions, log);
+  const window = WINDOW * cores;
 
   async function translateSentence(text: string, hops: Hop[], urgent: boolean, signal: AbortSignal) {
     for (const hop of hops) {
@@ -68,7 +68,7 @@ export function neuralTranslator(
       translateSentence(item.text, hops!, urgent, stopping.signal)
         .then((text) => {
           ready.push(...agenda.finish(item, text));
-          if (--running === WINDOW / 2 || running === 0 || urgent || agenda.isDone) wake();
+          if (--running === (window * 3) / 4 || running === 0 || urgent || agenda.isDone) wake();
         })
         .catch((error: unknown) => stopping.abort(error));
     }
@@ -78,7 +78,7 @@ export function neuralTranslator(
         const woken = new Promise<void>((resolve) => (wake = resolve));
         const playheads = await task.playheads();
         for (const item of agenda.takeUrgent(playheads)) start(item, true);
-        for (const item of agenda.takeNext(playheads, WINDOW - running)) start(item, false);
+        for (const item of agenda.takeNext(playheads, window - running)) start(item, false);
         if (!agenda.isDone) await Promise.race([woken, setTimeout(TICK_MS)]);
         if (ready.length > 0) yield ready.splice(0);
         task.signal.throwIfAborted();

@@ -18,6 +18,10 @@ interface Pending {
  * first sentence, starts again if it dies, and ends when idle, which gives all its memory back.
  */
 export class Engine {
+  /** The characters that it has yet to translate. */
+  backlog = 0;
+  /** The models that it has been given since it started. */
+  readonly folders = new Set<string>();
   private readonly pending = new Map<number, Pending>();
   private readonly watched = new WeakSet<AbortSignal>();
   private unsent: Request[] = [];
@@ -36,6 +40,8 @@ export class Engine {
     this.watched.add(signal);
     clearTimeout(this.idleTimer);
     const request = { ...sentence, id: ++this.lastId };
+    this.backlog += request.text.length;
+    this.folders.add(request.folder);
     return new Promise((resolve, reject) => {
       this.pending.set(request.id, { request, signal, crashes: 0, resolve, reject });
       this.enqueue(request);
@@ -46,6 +52,7 @@ export class Engine {
     const { child } = this;
     clearTimeout(this.idleTimer);
     this.child = undefined;
+    this.folders.clear();
     child?.process.kill('SIGKILL');
     await child?.ended;
   }
@@ -67,6 +74,7 @@ export class Engine {
 
   private take(id: number): Pending | undefined {
     const pending = this.pending.get(id);
+    this.backlog -= pending?.request.text.length ?? 0;
     if (this.pending.delete(id) && this.pending.size === 0) {
       this.idleTimer = setTimeout(() => void this.stop(), this.options.idleMs).unref();
     }

@@ -24,8 +24,7 @@ export type Reply = { id: number } & (Output | { error: string });
 export type ToEngine = { add: Request[] } | { cancel: number[] };
 
 export interface EngineOptions {
-  threads: number;
-  /** The most models that are in memory at once. */
+  /** The most models that are in one process at once. */
   models: number;
   /** A model that has had no work for this long is unloaded. */
   idleMs: number;

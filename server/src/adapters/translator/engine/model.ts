@@ -31,15 +31,13 @@ export class Model {
     this.positions = positionTable(manifest);
   }
 
-  static async load(folder: string, threads: number): Promise<Model> {
+  static async load(folder: string): Promise<Model> {
     const json = async (name: string) => JSON.parse(await readFile(join(folder, name), 'utf8'));
     const session = (name: string): Promise<InferenceSession> =>
       InferenceSession.create(join(folder, name), {
-        intraOpNumThreads: threads,
+        intraOpNumThreads: 1,
         // Sizes change at nearly every run, so a plan of memory made for one is no use to the next.
         enableMemPattern: false,
-        // Each graph has its own threads. They must not spin on the cores while the other graph runs.
-        extra: { session: { force_spinning_stop: '1' } },
       });
     const manifest: Manifest = await json(files.manifest);
     return new Model(

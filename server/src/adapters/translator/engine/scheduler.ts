@@ -22,7 +22,7 @@ interface Station {
 const isBusy = (station: Station): boolean => station.urgent.busy || station.bulk.busy;
 
 /**
- * Shares the cores out among the models, one short step at a time. Urgent sentences have a small batch of their own and
+ * Shares a core out among the models, one short step at a time. Urgent sentences have a small batch of their own and
  * always go first; otherwise the models take turns.
  */
 export class Scheduler {
@@ -109,7 +109,7 @@ export class Scheduler {
     if (!station || !lane) return false;
     try {
       if (displaced) await this.unload(displaced);
-      station.model ??= await Model.load(station.folder, this.options.threads);
+      station.model ??= await Model.load(station.folder);
       await lane.advance(station.model);
     } catch (error) {
       lane.fail(`${station.folder}: ${(error as Error).message}`);

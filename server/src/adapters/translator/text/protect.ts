@@ -15,6 +15,7 @@ const OPERAND =
 const PLACEHOLDER = /[XХΧ] ?(\p{Nd}+)/giu;
 const NUMBER = /\p{Nd}+(?:[.,:٫٬'’]\p{Nd}+|[ \u00a0\u202f]\p{Nd}{3}(?!\p{Nd}))*/gu;
 const GROUPING = /\P{Nd}(?=(?:\p{Nd}{2},)*\p{Nd}{3}(?!\p{Nd}))/gu;
+const AFTERNOON_HOUR = /(?<![\d:.])\d\d?(?=(?:[:.]\d\d)? ?p\.?m\b)/gi;
 
 const TECHNICAL = [
   /^`|^\$.*\$$/, // marked as code or TeX
@@ -102,7 +103,7 @@ export function unmask(translation: string, spans: Span[]): string | undefined {
 
 const piecesOf = (number: string): string[] => number.split(/\P{Nd}/u);
 
-/** Whether each number is still there, in whichever digits and separators the language uses. */
+/** Whether each number is still there, in whichever digits, separators and clock the language uses. */
 export function keepsNumbers(source: string, translation: string): boolean {
   // These count in ten thousands: three million is 300万.
   const rescaled = /[万萬亿億만억]/.test(source + translation);
@@ -115,5 +116,7 @@ export function keepsNumbers(source: string, translation: string): boolean {
     numbersIn(translation).flatMap((number) => [number, ...piecesOf(number)].map(digitsOf)),
   );
   const has = (number: string): boolean => found.has(digitsOf(number));
-  return numbersIn(source).every((number) => has(number) || piecesOf(number).every(has));
+  const hasAll = (text: string): boolean =>
+    numbersIn(text).every((number) => has(number) || piecesOf(number).every(has));
+  return hasAll(source) || hasAll(source.replace(AFTERNOON_HOUR, (hour) => String((Number(hour) % 12) + 12)));
 }
