@@ -6,16 +6,20 @@ import { type Context, perServer } from '../../context';
 import { invalid } from '../../errors';
 import { type Caller, requireCourse } from '../access';
 import { readText, type SearchedTrack, searchedTracks } from '../subtitles/service';
+import { mayContain, type Sieve, sieveOf } from './sieve';
 
 const MB = 2 ** 20;
 
 // Both are keyed by a track's revision, so that no node ever has to be told of a change.
 const cachesOf = perServer(({ db }) => ({
-  haystacks: new LRUCache<string, Haystack>({
+  haystacks: new LRUCache<string, Haystack & { sieve: Sieve }>({
     maxSize: 192 * MB,
-    sizeCalculation: ({ text, starts }) => 2 * text.length + starts.byteLength + 1,
+    sizeCalculation: ({ text, starts, sieve }) => 2 * text.length + starts.byteLength + sieve.length,
     ignoreFetchAbort: true,
-    fetchMethod: async (revision) => haystackOf((await readText(db, 'folded', revision))?.split('\n') ?? []),
+    async fetchMethod(revision) {
+      const haystack = haystackOf((await readText(db, 'folded', revision))?.split('\n') ?? []);
+      return { ...haystack, sieve: sieveOf(haystack.text) };
+    },
   }),
   cues: new LRUCache<string, Cue[]>({
     maxSize: 64 * MB,
@@ -33,7 +37,7 @@ async function searchTrack(
 ): Promise<SearchHit[]> {
   const caches = cachesOf(ctx);
   const haystack = await caches.haystacks.forceFetch(track.revision);
-  const found = findCues(haystack, needle, most);
+  const found = mayContain(haystack.sieve, needle) ? findCues(haystack, needle, most) : [];
   if (found.length === 0) return [];
   const cues = await caches.cues.forceFetch(track.revision);
   return found
