@@ -3,22 +3,22 @@ import { z } from 'zod';
 import { createStore } from './listeners';
 import { registerUserService, userKey } from './userData';
 
+const subtitles = z.object({
+  visible: z.boolean().catch(true),
+  /** `null` is each video's own language. */
+  lang: z.string().nullable().catch(null),
+  size: z.enum(['small', 'medium', 'large', 'largest']).catch('medium'),
+  /** Shows the original beneath another language. */
+  both: z.boolean().catch(false),
+  /** The languages chosen last, latest first. */
+  recent: z.array(z.string()).catch([]),
+});
+
 const schema = z.object({
   speed: z.number().min(0.5).max(2).catch(1),
   /** A number is the greatest height to play. */
   quality: z.union([z.enum(['auto', 'saver']), z.int()]).catch('auto'),
-  subtitles: z
-    .object({
-      visible: z.boolean().catch(true),
-      /** `null` is each video's own language. */
-      lang: z.string().nullable().catch(null),
-      size: z.enum(['small', 'medium', 'large', 'largest']).catch('medium'),
-      /** Shows the original beneath another language. */
-      both: z.boolean().catch(false),
-      /** The languages chosen last, latest first. */
-      recent: z.array(z.string()).catch([]),
-    })
-    .prefault({}),
+  subtitles: subtitles.catch(() => subtitles.parse({})),
 });
 
 /** How the signed-in user likes to watch on this device. */
