@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import fc from 'fast-check';
@@ -256,6 +256,15 @@ describe('routing', () => {
     expect(models('zh-TW', 'ja')).toEqual(['opus-mt-zh-en', 'm2m100_418M']);
     for (const tag of ['no', 'tl', 'iw', 'pt-BR', 'zh', 'sr-Latn']) expect(models(tag, 'en')).toHaveLength(1);
     expect(routing.targets('ja')).toContainEqual({ code: 'es', quality: 'fair' });
+  });
+
+  test('the docs list exactly the languages that are offered, with their bands', () => {
+    const page = readFileSync(new URL('../../docs/languages.md', import.meta.url), 'utf8');
+    const listed = [...page.matchAll(/`([\w-]+)` +\| (good|fair|rough)/g)].map(([, code, quality]) => ({
+      code,
+      quality,
+    }));
+    expect(new Set(listed)).toEqual(new Set(routing.targets('en')));
   });
 
   test('an operator can replace, add and remove routes', () => {
