@@ -185,6 +185,8 @@ test('a note renders Markdown, and loads and runs nothing of its author', async 
 
   await button(page, 'Edit note').click();
   await field(page, 'Body').fill('Shorter.');
+  const [question] = await Promise.all([page.waitForEvent('dialog'), page.close({ runBeforeUnload: true })]);
+  await question.dismiss();
   await button(page, 'Cancel').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
   await button(page, 'Save').click();

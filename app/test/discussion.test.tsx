@@ -7,11 +7,13 @@ import { noteRoutes } from '@vlm/contract/notes';
 import fc from 'fast-check';
 import { Image, Linking } from 'react-native';
 import { Markdown } from '../src/components/discussion/Markdown';
+import { saveSession } from '../src/lib/session';
 import { ChatScreen } from '../src/screens/ChatScreen';
 import { NoteEditorScreen } from '../src/screens/NoteEditorScreen';
 import { NotesScreen } from '../src/screens/NotesScreen';
 import { ThreadEditorScreen } from '../src/screens/ThreadEditorScreen';
 import { ThreadScreen } from '../src/screens/ThreadScreen';
+import { UnsentScreen } from '../src/screens/UnsentScreen';
 import { outbox } from '../src/services/outbox';
 import { aCourse, aUser, refusal, renderScreen, server, setOnline } from './support/render';
 
@@ -132,6 +134,19 @@ test('what is typed in an editor is kept as a draft when its course is lost', as
   expect(outbox.get()).toMatchObject([
     { kind: 'thread', body: 'Half a thought', refusal: expect.any(String) },
   ]);
+});
+
+test('what is typed in an editor is there to be sent after a sign-in has ended', async () => {
+  await renderScreen(NoteEditorScreen, { params: { courseId }, course, user });
+  type('Body', 'Half a thought');
+  await act(async () => {
+    const ended = saveSession(null);
+    screen.unmount();
+    await ended;
+  });
+  await renderScreen(UnsentScreen, { user });
+  await screen.findByText(/Half a thought/);
+  expect(screen.getByText('Your sign-in ended while you were writing this.')).toBeTruthy();
 });
 
 test("a note from the player has its time filled in, and a time that isn't one is named", async () => {

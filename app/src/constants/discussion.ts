@@ -104,6 +104,7 @@ export const outboxText = {
     danger: true,
   },
   noRoom: 'This device has no room left to keep that. Free some space and try again.',
+  signInEnded: 'Your sign-in ended while you were writing this.',
   title: 'Unsent drafts',
   refused: (count: number): string => `${formatCount(count, 'draft')} could not be sent.`,
   review: 'Review',

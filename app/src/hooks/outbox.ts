@@ -5,8 +5,10 @@ import type { DraftActions } from '../components/discussion/Delivery';
 import { courseText } from '../constants/courses';
 import { outboxText } from '../constants/discussion';
 import { useSession } from '../contexts/session';
+import { askBeforeClosing } from '../lib/browserTabs';
 import { messageOf } from '../lib/errors';
 import { confirm, showSnack } from '../lib/feedback';
+import { sessionStore } from '../lib/session';
 import { userKey } from '../lib/userData';
 import { courseLost } from '../services/liveUpdates';
 import { outbox } from '../services/outbox';
@@ -48,14 +50,23 @@ export const draftActions: DraftActions = {
   },
 };
 
-/** An editor closes without a question when its course is lost. What `unsaved` gives then is kept as a draft. */
+/**
+ * Covers the ways out of an editor that its leave guard does not see. A browser asks before it closes the page. If the
+ * course is lost or the sign-in ends, what `unsaved` gives is kept as a draft.
+ */
 export function useRescue(courseId: string, unsaved: () => Write | false): void {
-  useEffect(() =>
-    courseLost.subscribe((lost) => {
-      const write = lost === courseId && unsaved();
-      if (write) outbox.keep(write, courseText.lost).catch(report);
-    }),
-  );
+  useEffect(() => {
+    function keep(reason: string): void {
+      const write = unsaved();
+      if (write) outbox.keep(write, reason).catch(report);
+    }
+    const stops = [
+      courseLost.subscribe((lost) => lost === courseId && keep(courseText.lost)),
+      sessionStore.subscribe((session) => session === null && keep(outboxText.signInEnded)),
+      askBeforeClosing(() => unsaved() !== false),
+    ];
+    return () => stops.forEach((stop) => stop());
+  });
 }
 
 /** The text in a composer, which is still there when the user comes back to it. */

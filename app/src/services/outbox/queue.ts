@@ -1,7 +1,7 @@
+import { watchOtherTabs } from '../../lib/browserTabs';
 import { ApiError, isTransient, messageOf } from '../../lib/errors';
 import type { Store, Unsubscribe } from '../../lib/listeners';
 import { onlineStore } from '../../lib/online';
-import { watchOtherTabs } from '../../lib/otherTabs';
 import { socket } from '../socket';
 import { deliver, refreshAfter } from './deliver';
 import { forgetWrite, isStored, readWrites, rowPrefix, storeWrite } from './storage';

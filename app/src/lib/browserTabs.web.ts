@@ -7,3 +7,11 @@ export function watchOtherTabs(prefix: string, listener: () => void): Unsubscrib
   addEventListener('storage', onStorage);
   return () => removeEventListener('storage', onStorage);
 }
+
+export function askBeforeClosing(wouldLose: () => boolean): Unsubscribe {
+  const onUnload = (event: Event): void => {
+    if (wouldLose()) event.preventDefault();
+  };
+  addEventListener('beforeunload', onUnload);
+  return () => removeEventListener('beforeunload', onUnload);
+}
