@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { accountRoutes } from '@vlm/contract/account';
 import { courseRoutes } from '@vlm/contract/courses';
 import { memberRoutes } from '@vlm/contract/members';
@@ -12,6 +12,7 @@ import { MemberScreen } from '../src/screens/MemberScreen';
 import { MembersScreen } from '../src/screens/MembersScreen';
 import { NotificationsScreen } from '../src/screens/NotificationsScreen';
 import { RosterImportScreen } from '../src/screens/RosterImportScreen';
+import { press, type } from './support/input';
 import { aCourse, aUser, refusal, renderScreen, server } from './support/render';
 import { files } from './support/storage';
 
@@ -20,9 +21,6 @@ const course = aCourse({ myRole: 'instructor' });
 const member = { ...aUser(), joined: false, courseRole: 'student', mailError: null };
 const inCourse = { user, course, params: { courseId: course.id } };
 
-const type = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1)!);
 const sent = (route) => waitFor(() => server.calls(route).at(-1) ?? Promise.reject(new Error('Not called')));
 
 test('Members revokes an enrolment with an undo, and invites into the course', async () => {
@@ -40,8 +38,8 @@ test('Members revokes an enrolment with an undo, and invites into the course', a
   });
 
   await press('Invite');
-  type('Name', 'New Student');
-  type('E-mail address', 'new@example.edu');
+  await type('Name', 'New Student');
+  await type('E-mail address', 'new@example.edu');
   await press('Create invitation');
   await screen.findByDisplayValue('https://link');
   expect((await sent(memberRoutes.invite)).body).toMatchObject({ courseId: course.id, role: 'student' });
@@ -85,7 +83,7 @@ test('the Channel editor keeps its input after a refusal, and sends only what ch
   server.on(courseRoutes.update, refusal(503, 'The database is down.'));
   const { currentRoute } = await renderScreen(ChannelEditorScreen, inCourse);
   await press('Chat', 'switch');
-  type('Name', 'Biology 102');
+  await type('Name', 'Biology 102');
   await press('Cancel');
   await screen.findByText('Discard your changes?');
   await press('Cancel');
@@ -140,8 +138,8 @@ test('a notification opens its target, or says that it is gone', async () => {
 test('Account shows a wrong password beside the form, and a banner leads away from it', async () => {
   server.on(accountRoutes.changePassword, refusal(400, 'That is not your current password.'));
   const { currentRoute } = await renderScreen(AccountScreen);
-  type('Current password', 'a guess');
-  type('New password', 'long enough');
+  await type('Current password', 'a guess');
+  await type('New password', 'long enough');
   await press('Change password');
   await screen.findByText('That is not your current password.');
   act(() => server.emit({ type: 'notification', notification: notice('video', 'Lecture 2') }));

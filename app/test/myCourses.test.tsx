@@ -1,5 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { courseRoutes } from '@vlm/contract/courses';
+import { fileRoutes } from '@vlm/contract/files';
+import { keyOf, queryClient } from '../src/lib/queries';
 import { MyCoursesScreen } from '../src/screens/MyCoursesScreen';
 import { aCourse, aUser, refusal, renderScreen, server, setOnline } from './support/render';
 
@@ -29,4 +31,15 @@ test('a failure says why and can be retried, and the list stays while offline', 
   await setOnline(false);
   expect(screen.getByText(/You are offline/)).toBeTruthy();
   expect(screen.getByText('Biology 101')).toBeTruthy();
+});
+
+test('a course that was revoked while the app was closed leaves the cache', async () => {
+  const [kept, revoked] = [aCourse(), aCourse()];
+  const keys = [kept, revoked].map(({ id }) => keyOf(fileRoutes.list, { params: { id } }));
+  for (const key of keys) queryClient.setQueryData(key, 'saved earlier');
+  server.on(courseRoutes.list, { items: [kept] });
+  await renderScreen(MyCoursesScreen);
+  await waitFor(() =>
+    expect(keys.map((key) => queryClient.getQueryData(key))).toEqual(['saved earlier', undefined]),
+  );
 });

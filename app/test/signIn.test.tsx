@@ -1,16 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { authRoutes } from '@vlm/contract/auth';
 import { courseRoutes } from '@vlm/contract/courses';
 import { getLinkingURL } from 'expo-linking';
 import { serverUrl } from '../src/lib/server';
 import { registerUserService, userKey } from '../src/lib/userData';
 import { RootStack } from '../src/navigation/RootStack';
+import { press, type } from './support/input';
 import { aCourse, aSession, refusal, renderInApp, server } from './support/render';
 import { rows, secrets } from './support/storage';
-
-const type = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
-const press = async (name: string) =>
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
 
 async function openApp(link: string | null, options) {
   jest.mocked(getLinkingURL).mockReturnValue(link);
@@ -25,9 +22,9 @@ test("sign-in shows the server's refusal, and then follows the link that opened 
   await screen.findByText('Enter a valid e-mail address.');
 
   server.on(authRoutes.signIn, refusal(401, 'That e-mail address and password do not match.'));
-  type('Server address', 'Campus.example.edu/app/');
-  type('E-mail address', 'Student@example.edu');
-  type('Password', 'a guess');
+  await type('Server address', 'Campus.example.edu/app/');
+  await type('E-mail address', 'Student@example.edu');
+  await type('Password', 'a guess');
   await press('Sign in');
   await screen.findByText('That e-mail address and password do not match.');
   expect(serverUrl()).toBe('https://campus.example.edu');
@@ -45,9 +42,9 @@ test.each([
   server.on(authRoutes.redeem, aSession());
   if (!link) {
     await press('I have an invite code');
-    type('Invite code', 'https://campus.example.edu/app/invite?code=ABCD-1234');
+    await type('Invite code', 'https://campus.example.edu/app/invite?code=ABCD-1234');
   }
-  fireEvent.changeText(await screen.findByLabelText('New password'), 'long enough');
+  await type('New password', 'long enough');
   await press('Set password and sign in');
   await screen.findByText(/must grant access/);
   expect(server.calls(authRoutes.redeem)[0]!.body).toEqual({ code: 'ABCD-1234', password: 'long enough' });
@@ -57,10 +54,10 @@ test.each([
 test('setup sends the code of its link', async () => {
   await openApp('vlm://app/setup?code=secret', { user: null });
   server.on(authRoutes.setup, aSession());
-  fireEvent.changeText(await screen.findByLabelText('Institution name'), 'Example College');
-  type('Your name', 'First Admin');
-  type('E-mail address', 'admin@example.edu');
-  type('New password', 'long enough');
+  await type('Institution name', 'Example College');
+  await type('Your name', 'First Admin');
+  await type('E-mail address', 'admin@example.edu');
+  await type('New password', 'long enough');
   await press('Create institution');
   await screen.findByText('My Courses');
   expect(server.calls(authRoutes.setup)[0]!.body).toMatchObject({

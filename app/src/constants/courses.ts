@@ -26,6 +26,7 @@ export const courseText = {
   deletedChannels: 'Deleted channels',
   account: 'Account',
   course: 'Course',
+  about: 'About this course',
   people: 'People in this course',
   editChannel: 'Edit channel',
   teaching: 'Teaching',

@@ -95,7 +95,8 @@ export const rosterText = {
   change: 'Change',
   run: (count: number): string =>
     count > 0 ? `Import ${formatCount(count, 'person', 'people')}` : 'Nothing to import',
-  leftOut: (count: number): string => `${formatCount(count, 'row')} with a problem, listed first, left out.`,
+  leftOut: (count: number): string =>
+    `${formatCount(count, 'row has a problem and is', 'rows have a problem and are')} left out.`,
   mailed: 'Imported. The invitations are being mailed.',
   notMailed: 'Imported. This server sends no mail: save the links now, and pass them on.',
   imported: 'Imported.',

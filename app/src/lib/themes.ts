@@ -1,11 +1,12 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 import { colors, fonts } from './tokens';
 
 const { primary, primaryDeep, tint, surface, inset, text, muted, onDark } = colors;
 
-export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+/** Paper fills in the rest. Importing its default theme would bundle all of its components. */
+export const paperTheme: Pick<MD3Theme, 'dark' | 'fonts' | 'colors'> = {
+  dark: false,
   fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0 } }),
   colors: {
     primary,

@@ -2,7 +2,7 @@ import { accountRoutes } from '@vlm/contract/account';
 import { authRoutes } from '@vlm/contract/auth';
 import { type ReactElement, useState } from 'react';
 import { fields } from '../components/fields';
-import { Badge, Button, Card, Dialog, Field, Notice, Row, Screen, Text } from '../components/ui';
+import { Button, Card, Dialog, Field, Notice, Row, Screen, Text } from '../components/ui';
 import { accountText as text } from '../constants/account';
 import { commonText } from '../constants/common';
 import { roleNames } from '../constants/members';
@@ -28,13 +28,11 @@ function Profile(): ReactElement {
   const submit = handleSubmit((body) => rename.mutate({ body }));
   return (
     <Card>
-      <Row
-        inset
-        icon="person"
-        title={user.email}
-        subtitle={user.institutionName}
-        value={<Badge tone="info" label={roleNames[user.role]} />}
-      />
+      <Row inset icon="person" title={roleNames[user.role]} subtitle={user.institutionName}>
+        <Text selectable variant="small" color="subtle">
+          {user.email}
+        </Text>
+      </Row>
       <Field
         control={control}
         name="displayName"

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Course } from '@vlm/contract/courses';
-import type { ReactElement, ReactNode } from 'react';
-import { IconButton, QueryView, Screen } from '../components/ui';
+import { describeLanguage } from '@vlm/contract/languages';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Badge, Dialog, IconButton, Inline, QueryView, Screen, Text } from '../components/ui';
 import { categoryNames, courseText as text } from '../constants/courses';
 import { useSession } from '../contexts/session';
 import { useCourse } from '../hooks/courses';
@@ -11,6 +12,22 @@ interface Props {
   courseId: string;
   /** The tabs. */
   children(course: Course): ReactNode;
+}
+
+function About({ course }: { course: Course }): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="information-circle-outline" label={text.about} onPress={() => setOpen(true)} />
+      <Dialog visible={open} title={course.name} onClose={() => setOpen(false)}>
+        <Inline wrap>
+          <Badge icon="pricetag-outline" label={categoryNames[course.category]} />
+          <Badge icon="language-outline" label={describeLanguage(course.language).name} />
+        </Inline>
+        {!!course.description && <Text selectable>{course.description}</Text>}
+      </Dialog>
+    </>
+  );
 }
 
 export function CourseHomeScreen({ courseId, children }: Props): ReactElement {
@@ -37,7 +54,7 @@ export function CourseHomeScreen({ courseId, children }: Props): ReactElement {
     <Screen
       title={query.data?.name ?? text.course}
       subtitle={query.data && categoryNames[query.data.category]}
-      actions={actions}
+      actions={actions || (query.data && <About course={query.data} />)}
       toBottomEdge
     >
       <QueryView query={query}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Bell } from '../components/Bell';
 import { CourseCard } from '../components/CourseCard';
 import { Logo } from '../components/Logo';
@@ -8,6 +8,7 @@ import { useSession } from '../contexts/session';
 import { useCourses } from '../hooks/courses';
 import { useUnreadCount } from '../hooks/notifications';
 import type { ScreenProps } from '../navigation/routes';
+import { forgetCoursesBut } from '../services/liveUpdates';
 import { UnsentNotice } from './UnsentScreen';
 
 export function MyCoursesScreen({ navigation }: ScreenProps<'MyCourses'>): ReactElement {
@@ -15,6 +16,7 @@ export function MyCoursesScreen({ navigation }: ScreenProps<'MyCourses'>): React
   const courses = useCourses();
   const unread = useUnreadCount();
   const isAdmin = user.role === 'admin';
+  useEffect(() => courses.items && forgetCoursesBut(courses.items), [courses.items]);
 
   const tools = user.role !== 'student' && (
     <Inline wrap>

@@ -1,6 +1,8 @@
 import { authRoutes } from '@vlm/contract/auth';
 import { courseRoutes } from '@vlm/contract/courses';
 import { notificationRoutes } from '@vlm/contract/notifications';
+import { isGone } from '../lib/errors';
+import { call } from '../lib/http';
 import { createSignal, type Unsubscribe } from '../lib/listeners';
 import { courseOf, queryClient, queryGone, refreshRoutes, refreshTopic, refreshWhere } from '../lib/queries';
 import { dropCourse } from '../lib/userData';
@@ -13,10 +15,27 @@ export const courseLost = createSignal<string>();
 /** The course list with its badges, and the notifications. */
 export const refreshOverview = (): Promise<void> => refreshRoutes(courseRoutes.list, notificationRoutes.list);
 
-export function loseCourse(courseId: string): void {
-  courseLost.emit(courseId);
+function forgetCourse(courseId: string): void {
   queryClient.removeQueries({ predicate: (query) => courseOf(query) === courseId });
   dropCourse(courseId);
+}
+
+/** Access may have ended while the app was closed. A course on screen is left to its own request. */
+export function forgetCoursesBut(listed: { id: string }[]): void {
+  const cached = new Set(queryClient.getQueryCache().getAll().map(courseOf));
+  for (const { id } of listed) cached.delete(id);
+  for (const courseId of cached) {
+    if (!courseId || socket.wants(courseId)) continue;
+    // The list may be older than a grant, so the server has the last word.
+    call(courseRoutes.get, { params: { id: courseId } }).catch(
+      (error: unknown) => isGone(error) && forgetCourse(courseId),
+    );
+  }
+}
+
+export function loseCourse(courseId: string): void {
+  courseLost.emit(courseId);
+  forgetCourse(courseId);
   void refreshOverview();
 }
 

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './datePicker';
 import { FakeSocket, server } from './server';
 import { files, rows, secrets } from './storage';
 

@@ -27,7 +27,6 @@ export function RosterPreview({ rows, header }: { rows: RosterRow[]; header?: Re
   return (
     <List
       items={items}
-      tabIndex={0}
       keyExtractor={({ row }) => String(row)}
       empty={{ icon: 'people-outline', title: text.run(0) }}
       header={

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../../constants/common';
 import { colors, radius, shadows, sizes, space } from '../../lib/tokens';
 import { IconButton } from './Button';
-import { Inline } from './Layout';
+import { Inline, scrollsByKeyboard } from './Layout';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -76,7 +76,11 @@ interface DialogProps extends Pick<SheetProps, 'visible' | 'title' | 'onClose'> 
 export function Dialog({ actions, children, ...rest }: DialogProps): ReactElement {
   return (
     <Sheet centred {...rest}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.body}
+        {...scrollsByKeyboard}
+      >
         {children}
         {!!actions && (
           <Inline wrap style={styles.actions}>

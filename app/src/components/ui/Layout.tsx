@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { sizes, space } from '../../lib/tokens';
 
 interface Props extends ViewProps {
@@ -23,10 +23,13 @@ export function Column({ width = 'page', style, ...rest }: ViewProps & { width?:
   return <View {...rest} style={[styles.column, { maxWidth: sizes[width] + 2 * space.md }, style]} />;
 }
 
+/** Lets the arrow keys scroll an area that holds no control. */
+export const scrollsByKeyboard = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
+
 /** A scrolling column, for forms and other short content. */
 export function Page({ width, children }: { width?: Width; children: ReactNode }): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+    <ScrollView keyboardShouldPersistTaps="handled" {...scrollsByKeyboard}>
       <Column width={width} style={styles.page}>
         {children}
       </Column>

@@ -5,7 +5,7 @@ import { commonText } from '../../constants/common';
 import { space } from '../../lib/tokens';
 import { Button } from './Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { Column, type Width } from './Layout';
+import { Column, scrollsByKeyboard, type Width } from './Layout';
 import { Notice } from './Notice';
 import { type QueryState, QueryStatus, Spinner } from './QueryView';
 
@@ -77,6 +77,7 @@ export function List<T>(props: Props<T>): ReactElement {
         {...(query &&
           Platform.OS !== 'web' && { onRefresh: refresh, refreshing: refreshing && !query.isPaused })}
         keyboardShouldPersistTaps="handled"
+        {...scrollsByKeyboard}
         maintainVisibleContentPosition={{ disabled: true }}
         {...rest}
       />

@@ -1,3 +1,4 @@
+import { fold } from '@vlm/contract/fold';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { commonText } from '../../constants/common';
@@ -29,20 +30,14 @@ interface Choices<T extends string> {
   header?: ReactNode;
 }
 
-const plain = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 function Options<T extends string>(props: Choices<T>): ReactElement {
   const { options, query, value, onChange, searchLabel = commonText.search, header } = props;
   const [typed, setTyped] = useState('');
   const matches = useMemo(() => {
-    const wanted = plain(typed.trim());
+    const wanted = fold(typed);
     return options?.filter(
       (option) =>
-        plain(`${option.label} ${option.hint ?? ''}`).includes(wanted) || plain(option.value) === wanted,
+        fold(`${option.label} ${option.hint ?? ''}`).includes(wanted) || fold(option.value) === wanted,
     );
   }, [options, typed]);
   return (

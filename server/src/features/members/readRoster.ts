@@ -126,7 +126,7 @@ function byHeader(header: string[]): (row: string[]) => Cells {
 /** Without a header, a cell is known by what it holds. One with a digit is an id, and no part of the name. */
 function byContent(row: string[]): Cells {
   const addresses = row.filter((cell) => cell.includes('@'));
-  const role = row.findLast((cell) => roleWords.has(cell.toLowerCase())) ?? '';
+  const role = row.findLast((cell) => !/[@\d]/.test(cell) && roleWords.has(keyOf(cell))) ?? '';
   return {
     address: addresses[0] ?? '',
     name: tidy(row.filter((cell) => cell !== role && !/[@\d]/.test(cell)).join(' ')),
@@ -139,7 +139,7 @@ function toEntry(cells: Cells, row: number): RosterEntry {
   const mailbox = splitMailbox(cells.address);
   const address = email.safeParse(mailbox.address);
   const name = cells.name || mailbox.name || (address.data?.split('@')[0] ?? '').slice(0, limits.personName);
-  const role = roleWords.get(cells.role.toLowerCase());
+  const role = roleWords.get(keyOf(cells.role));
   const problem =
     cells.problem ??
     (!mailbox.address ? 'This row has no e-mail address.' : undefined) ??
