@@ -6,6 +6,7 @@ import { pullModels } from './adapters/translator';
 import { summaryOf } from './commands/archive';
 import { backUp } from './commands/backup';
 import { doctor } from './commands/doctor';
+import { resetLink } from './commands/reset';
 import { restore } from './commands/restore';
 import { start } from './commands/start';
 import { readConfig, settings } from './config';
@@ -24,13 +25,14 @@ const program = new Command('vlm')
     `${description}\n\nWith no command, it serves the API and the web app, and runs the background jobs.`,
   )
   .version(version)
+  .option('--demo', 'fill an empty server with a sample course, and print its sign-ins')
   .helpCommand(true)
   .showHelpAfterError('Run vlm --help for the commands.')
   .addHelpText('after', `\nSettings, as environment variables (default in brackets):\n${settingsHelp}`)
   .allowExcessArguments()
-  .action((_, { args: [unknown] }: Command) => {
+  .action(({ demo }: { demo?: true }, { args: [unknown] }: Command) => {
     if (unknown !== undefined) program.error(`error: unknown command '${unknown}'`);
-    return start(readConfig(), 'all', say);
+    return start(readConfig(), demo ? 'demo' : 'all', say);
   });
 
 const command = (usage: string, about: string, parent: Command = program): Command =>
@@ -61,6 +63,10 @@ command('doctor', 'Check the settings, ffmpeg, the database, storage and the tra
   async () => {
     if (!(await doctor(readConfig(), say))) process.exitCode = 1;
   },
+);
+
+command('reset-password <email>', 'Print a one-time link with which this person sets a new password.').action(
+  async (email: string) => say(`Set a new password: ${await resetLink(readConfig(), email)}`),
 );
 
 command(

@@ -66,6 +66,9 @@ export async function closeContext(ctx: Context): Promise<void> {
   await ctx.db.destroy();
 }
 
+export const originOf = (host: string, port: number): string =>
+  `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+
 async function listen(app: FastifyInstance, { HOST, PORT }: Config): Promise<string> {
   await app.listen({ host: HOST, port: PORT, backlog: 4096 }).catch((cause: NodeJS.ErrnoException) => {
     const noSuchHost = `HOST ${HOST} is not an address of this machine.`;
@@ -78,7 +81,7 @@ async function listen(app: FastifyInstance, { HOST, PORT }: Config): Promise<str
     }[cause.code ?? ''];
     throw message ? new Error(message, { cause }) : cause;
   });
-  return `http://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${(app.server.address() as AddressInfo).port}`;
+  return originOf(HOST, (app.server.address() as AddressInfo).port);
 }
 
 async function drain(app: FastifyInstance): Promise<void> {

@@ -5,14 +5,15 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { authRoutes } from '@vlm/contract/auth';
+import { courseRoutes } from '@vlm/contract/courses';
 import { fileRoutes } from '@vlm/contract/files';
 import { uploadRoutes } from '@vlm/contract/uploads';
 import { videoRoutes } from '@vlm/contract/videos';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { tempFolder } from './support/backup';
 import { runCli } from './support/cli';
-import { PASSWORD, setUpInstitution } from './support/client';
-import { useEverything } from './support/core-job';
+import { Client, PASSWORD, setUpInstitution } from './support/client';
+import { play, useEverything } from './support/core-job';
 import { sourceCli, spawnServer } from './support/process';
 import { emptySettings } from './support/settings';
 
@@ -123,9 +124,45 @@ test('doctor and backup run beside the server, and leave its work in progress al
   expect((await runCli(target.env, 'restore', folder)).stdout).toMatch(/^Restored \d+ rows/);
 });
 
+test('a locked-out admin gets a link that sets a new password', async () => {
+  const { stdout } = await runCli(
+    { ...env, PUBLIC_URL: 'https://learn.example.edu' },
+    'reset-password',
+    admin.user.email,
+  );
+  const [, code] = /https:\/\/learn\.example\.edu\/app\/invite\?code=(\S+)/.exec(stdout)!;
+  const { user } = await admin.call(authRoutes.redeem, { body: { code, password: 'a new password' } });
+  expect(user.id).toBe(admin.user.id);
+});
+
+test('--demo prints sign-ins that work, and a course that plays', async () => {
+  const empty = await emptySettings();
+  onTestFinished(empty.remove);
+  const demo = await spawnServer(empty.env, { args: ['--demo'] });
+  onTestFinished(() => demo.stop());
+  const [, email, password] = /^ +student +(\S+) +(\S+)$/m.exec(demo.output())!;
+  const visitor = new Client(demo.url);
+  visitor.session = await visitor.call(authRoutes.signIn, { body: { email, password } });
+  const [sample] = (await visitor.call(courseRoutes.list)).items;
+  const lectures = async () => (await visitor.call(videoRoutes.list, { params: sample })).items;
+  await expect.poll(lectures).not.toEqual([]);
+  const [lecture] = await lectures();
+  expect(await play(visitor, lecture.id)).toBeGreaterThan(0);
+});
+
 test('the help names every command and the settings', async () => {
   const { stdout } = await runCli({}, '--help');
-  for (const word of ['serve', 'worker', 'backup', 'restore', 'doctor', 'DATABASE_URL'])
+  for (const word of [
+    'serve',
+    'worker',
+    'backup',
+    'restore',
+    'doctor',
+    'reset-password',
+    'models',
+    '--demo',
+    'DATABASE_URL',
+  ])
     expect(stdout).toContain(`  ${word} `);
 });
 

@@ -1,10 +1,12 @@
 import { networkInterfaces } from 'node:os';
 import type { Config } from '../config';
+import type { Context } from '../context';
 import { setupCode } from '../features/auth/service';
 import { type Server, startServer } from '../server';
+import { fillDemo } from './demo';
 import { checkFfmpeg } from './doctor';
 
-export type Mode = 'all' | 'serve' | 'worker';
+export type Mode = 'all' | 'demo' | 'serve' | 'worker';
 
 /** Longer than requests get to finish. Ending then is safe: unfinished work is in the database. */
 const SHUTDOWN_MS = 25_000;
@@ -32,6 +34,14 @@ function networkUrls({ HOST }: Config, url: string): string[] {
     .map(({ address }) => `http://${address}:${new URL(url).port || 80}`);
 }
 
+async function addDemo(ctx: Context, say: (line: string) => void): Promise<void> {
+  if (!(await setupCode(ctx))) return say('This server already has an institution, so --demo adds nothing.');
+  say('Making the sample course…');
+  const signIns = await fillDemo(ctx);
+  say('Sign in as one of these. The passwords are not shown again.');
+  for (const { role, email, password } of signIns) say(`  ${role.padEnd(12)}${email.padEnd(28)}${password}`);
+}
+
 export async function start(config: Config, mode: Mode, say: (line: string) => void): Promise<void> {
   const shared = config.DATABASE_URL !== undefined && config.S3_BUCKET !== undefined;
   if (mode === 'worker' && !shared)
@@ -45,6 +55,7 @@ export async function start(config: Config, mode: Mode, say: (line: string) => v
   const server = await startServer(config, {}, roles);
   closeOnSignal(server);
   if (!roles.serve) return say('Ready: waiting for jobs.');
+  if (mode === 'demo') await addDemo(server.ctx, say);
 
   const code = await setupCode(server.ctx);
   const base = config.PUBLIC_URL ?? server.url;

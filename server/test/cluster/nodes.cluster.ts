@@ -1,6 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { existsSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { authRoutes } from '@vlm/contract/auth';
@@ -22,9 +21,9 @@ import { clip, waitForVideo } from '../support/videos';
 const folder = await mkdtemp(join(tmpdir(), 'vlm-cluster-'));
 const [postgres, seaweed] = await Promise.all([startPostgres(), startSeaweed()]);
 
-// The workers' ffprobe says which worker called it and waits while the gate is shut, so a test can act mid-job.
+// The workers' ffprobe says in which worker's folder it runs, and waits while the gate is shut, so a test can act mid-job.
 const [gate, caller] = [join(folder, 'gate'), join(folder, 'caller')];
-const wait = `if [ -e ${gate} ]; then echo $PPID > ${caller}; while [ -e ${gate} ]; do sleep 0.05; done; fi`;
+const wait = `if [ -e ${gate} ]; then pwd > ${caller}; while [ -e ${gate} ]; do sleep 0.05; done; fi`;
 for (const [name, before] of [
   ['ffmpeg', ''],
   ['ffprobe', wait],
@@ -44,7 +43,8 @@ const shared = {
 const processes = [];
 async function startNode(command: 'serve' | 'worker') {
   const options = { args: [command], ...(command === 'worker' && { ready: /(waiting for jobs)/ }) };
-  const node = await spawnServer({ ...shared, DATA_DIR: join(folder, randomUUID()) }, options);
+  const name = randomUUID();
+  const node = { name, ...(await spawnServer({ ...shared, DATA_DIR: join(folder, name) }, options)) };
   processes.push(node);
   return node;
 }
@@ -69,11 +69,9 @@ async function startHeldVideo() {
   await rm(caller, { force: true });
   await writeFile(gate, '');
   const id = await instructor.upload(course.id, 'video', 'held.mp4', await readFile(await clip()));
-  await expect
-    .poll(async () => existsSync(caller) && Number(await readFile(caller, 'utf8')))
-    .toBeGreaterThan(0);
-  const pid = Number(await readFile(caller, 'utf8'));
-  return { id, worker: processes.find(({ child }) => child.pid === pid) };
+  await expect.poll(() => readFile(caller, 'utf8')).toContain('scratch');
+  const where = await readFile(caller, 'utf8');
+  return { id, worker: processes.find(({ name }) => where.includes(name)) };
 }
 
 const renditionsOf = (id: string) =>

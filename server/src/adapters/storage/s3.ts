@@ -78,7 +78,7 @@ export function s3Storage(config: Config, scratch: string): Storage {
       queueSize: 2,
     });
     await upload.done().catch((error: Error) => {
-      const failure = sourceError ?? explain(error, Key);
+      const failure = error === sourceError ? error : explain(error, Key);
       if (Body instanceof Readable) Body.destroy();
       throw failure;
     });
