@@ -10,11 +10,11 @@ export const sourceCli = ['--import', 'tsx', pathOf('server/src/cli.ts')];
 /** Starts `vlm` as a process of its own, and waits until it prints its address, or whatever `ready` matches. */
 export async function spawnServer(
   env: object,
-  { cli = sourceCli, args = [] as string[], ready = /(http:\/\/\S+?)\/app\/\S*\n/ } = {},
+  { cli = sourceCli, args = [] as string[], cwd = pathOf(''), ready = /(http:\/\/\S+?)\/app\/\S*\n/ } = {},
 ) {
   const child = spawn(process.execPath, [...cli, ...args], {
     env: { ...process.env, ...env },
-    cwd: pathOf(''),
+    cwd,
   });
   const exited = once(child, 'exit');
   let output = '';
