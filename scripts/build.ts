@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
@@ -20,7 +20,7 @@ function filesIn(path: string): string[] {
     .flatMap((name) => filesIn(join(path, name)));
 }
 
-/** `cli.js`, and beside it each `*.process.ts` that the server forks. */
+/** `cli.js`, and beside it the demo's slides and each `*.process.ts` that the server forks. */
 async function buildServer(): Promise<void> {
   const sources = join(root, 'server/src');
   await build({
@@ -36,6 +36,7 @@ async function buildServer(): Promise<void> {
     target: 'node20',
     external: Object.keys(manifest.dependencies),
   });
+  await cp(join(sources, 'commands/demo/assets'), join(dist, 'assets'), { recursive: true });
 }
 
 async function compress(path: string): Promise<void> {

@@ -1,6 +1,6 @@
 // Draws the sample lecture's slides in Chromium, and saves them as pictures, so that a server needs no font to make it.
 // Run it after changing a slide: npx tsx scripts/demo-slides.ts
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { createFfmpeg } from '../server/src/adapters/ffmpeg';
@@ -174,26 +174,12 @@ const pageOf = ([title, points, figure]: (typeof slides)[number]): string => `<m
 const ffmpeg = createFfmpeg({ FFMPEG_PATH: 'ffmpeg' });
 const browser = await chromium.launch({ executablePath: findChromium() });
 const page = await browser.newPage({ viewport: { width: 1280, height: 720 } });
-const pictures: string[] = [];
-for (const slide of slides) {
+for (const [number, slide] of slides.entries()) {
   await page.setContent(pageOf(slide));
   await page.evaluate('document.fonts.ready');
   const path = join(root, '.cache/slide.png');
   await page.screenshot({ path });
-  const webp = await ffmpeg.run([
-    '-i',
-    path,
-    '-pix_fmt',
-    'yuv420p',
-    '-quality',
-    '85',
-    '-f',
-    'image2pipe',
-    '-c',
-    'libwebp',
-    '-',
-  ]);
-  pictures.push(webp.toString('base64'));
+  const webp = join(root, `server/src/commands/demo/assets/slide-${number}.webp`);
+  await ffmpeg.run(['-i', path, '-pix_fmt', 'yuv420p', '-c', 'libwebp', '-quality', '85', webp]);
 }
 await browser.close();
-writeFileSync(join(root, 'server/src/commands/demo/slides.json'), `${JSON.stringify(pictures, null, 2)}\n`);

@@ -129,7 +129,14 @@ test('PQ is tone-mapped: white paper stays light, and a lamp is lighter still', 
   const levels = "format=yuv420p10le,geq=lum='if(lt(X,W/3),64,if(lt(X,2*W/3),573,723))':cb=512:cr=512";
   const tags = 'setparams=color_primaries=bt2020:color_trc=smpte2084:colorspace=bt2020nc';
   const { pictures } = await played(
-    await made('mkv', ...lavfi(`color=s=160x90:d=1,${levels},${tags}`), '-c:v', 'ffv1'),
+    await made(
+      'mkv',
+      ...lavfi(`color=s=160x90:d=1,${levels},${tags}`),
+      '-c:v',
+      'ffv1',
+      '-color_trc',
+      'smpte2084',
+    ),
   );
   for (const { bytes } of pictures) {
     expect(await streamOf(bytes)).toMatchObject({ pix_fmt: 'yuv420p', color_transfer: 'bt709' });

@@ -1,5 +1,5 @@
 import type { Ffmpeg } from '.';
-import { deinterlace, normalise } from './filters';
+import { colourOf, deinterlace, normalise } from './filters';
 import type { Picture, Size, Sound, Source } from './probe';
 import { guardedInput } from './run';
 
@@ -121,9 +121,12 @@ export function encodePicture(
     keyframes === 'source'
       ? ['-force_key_frames', 'source', '-fps_mode', 'passthrough', '-enc_time_base', '1:90000']
       : ['-force_key_frames', `expr:gte(t,n_forced*${keyframes})`, '-t', source.durationSec.toFixed(3)];
+  const { matrix, primaries } = colourOf(picture);
   const outputs = rungs.flatMap((rung, position) => [
     ...['-map', `[out${position}]`, '-c:v', 'libx264', '-preset', rung.preset, '-crf', String(rung.crf)],
     ...['-maxrate', `${rung.maxKbps}k`, '-bufsize', `${rung.maxKbps * 2}k`],
+    // Version 5 takes these from here, and later ones from the frames.
+    ...['-colorspace', matrix, '-color_primaries', primaries, '-color_trc', 'bt709', '-color_range', 'tv'],
     ...['-x264-params', 'keyint=infinite:scenecut=0', ...timing, ...pictureFile(rung.file)],
   ]);
   // A recording of a window changes size as the window does. Filters that began afresh would lose their place.

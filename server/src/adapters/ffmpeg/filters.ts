@@ -21,15 +21,18 @@ export async function prepareFilters(folder: string, picture?: Picture): Promise
 
 export const deinterlace = (picture: Picture): string[] => (picture.interlaced ? ['yadif=deint=all'] : []);
 
-export const matrixOf = (picture: Picture): Picture['matrix'] => (picture.hdr ? 'bt709' : picture.matrix);
+/** How a normalised picture's colours are to be read. */
+export function colourOf(picture: Picture): { matrix: Picture['matrix']; primaries: string } {
+  const matrix = picture.hdr ? 'bt709' : picture.matrix;
+  return { matrix, primaries: matrix === 'bt2020nc' ? 'bt2020' : 'bt709' };
+}
 
 /** From any decoded picture to 8-bit 4:2:0 of this size, in square pixels, limited range and ordinary colour. */
 export function normalise(picture: Picture, { width, height }: Size, scaler = 'bicubic'): string[] {
   const scale = `scale=${width}:${height}:flags=${scaler}:in_color_matrix=${picture.matrix}`;
-  const matrix = matrixOf(picture);
+  const { matrix, primaries } = colourOf(picture);
   const output = `out_color_matrix=${matrix}:out_range=tv`;
   const toneMapped = [scale, 'format=gbrp10le', `lut3d=${TONE_MAP_FILE}`, `scale=${output}`];
-  const primaries = matrix === 'bt2020nc' ? 'bt2020' : 'bt709';
   return [
     ...(picture.hdr ? [...toneMapped, 'sidedata=delete'] : [`${scale}:${output}`]),
     'format=yuv420p',
