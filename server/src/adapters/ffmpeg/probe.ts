@@ -45,6 +45,8 @@ export interface Source {
 }
 
 const MAX_HOURS = 24;
+/** A copy shows what was hidden. An encoder's lead-in, or a last frame, is too short to notice. */
+const MAX_HIDDEN_SEC = 0.1;
 const TEXT_CODECS = ['subrip', 'mov_text', 'webvtt', 'ass', 'ssa', 'text'];
 
 const number = z.coerce.number().optional().catch(undefined);
@@ -101,7 +103,8 @@ function pictureOf(stream: StreamReport, extent: Extent): Picture {
       stream.color_range !== 'pc' &&
       stored.width === width &&
       width * height <= 2560 * 1600 &&
-      !(rotation || interlaced || hdr || extent.hiddenSec),
+      extent.hiddenSec < MAX_HIDDEN_SEC &&
+      !(rotation || interlaced || hdr),
   };
 }
 
@@ -114,8 +117,7 @@ const soundOf = (stream: StreamReport, extent: Extent): Sound => ({
     stream.profile === 'LC' &&
     (stream.channels ?? 2) <= 2 &&
     (stream.sample_rate ?? 0) <= 48_000 &&
-    // An encoder's own lead-in is hidden in every file, and is too short to notice.
-    extent.hiddenSec < 0.1,
+    extent.hiddenSec < MAX_HIDDEN_SEC,
 });
 
 /** How long the header says that a stream is, in the formats that say so and do not estimate. */

@@ -10,8 +10,10 @@ const [SAMPLE_WIDTH, SAMPLE_HEIGHT] = [320, 180];
 const SAMPLE_BYTES = SAMPLE_WIDTH * SAMPLE_HEIGHT;
 
 /** Starts at a keyframe near `seconds`, which costs no decoding. */
-const inputNear = ({ path }: Source, seconds: number): string[] => [
+const inputNear = ({ path, jumps }: Source, seconds: number): string[] => [
   ...(seconds > 0 ? ['-noaccurate_seek', '-ss', seconds.toFixed(3)] : []),
+  // A picture patched up after errors is grey and still. Broadcasts have no index, so their seeks always begin with some.
+  ...(seconds > 0 && !jumps ? ['-xerror', '-err_detect', 'explode'] : []),
   ...guardedInput(path),
 ];
 
