@@ -53,11 +53,14 @@ export async function attempt(
     return { ...fields, videoId: id, storageKey, retiredAt: null };
   }
 
+  // The tasks that are stopped fail too, and must not hide the failure that stopped them.
+  let cause: unknown;
   const all = ((tasks: unknown[]) =>
     Promise.all(tasks).catch(async (error: unknown) => {
+      cause ??= error;
       stop();
       await Promise.allSettled(tasks);
-      throw error;
+      throw cause;
     })) as typeof Promise.all;
 
   try {
