@@ -59,7 +59,8 @@ export const trackFor = (tracks: Track[], lang: string): Track | undefined =>
 
 /** Puts the `likely` languages first, in their order. */
 export function likeliestFirst(languages: Language[], likely: string[]): Language[] {
-  const first = likely.flatMap((tag) => languages.find(({ code }) => code === writtenForm(tag)) ?? []);
+  const named = (tag?: string): Language | undefined => languages.find(({ code }) => code === tag);
+  const first = likely.flatMap((tag) => named(writtenForm(tag)) ?? named(tag.split('-')[0]) ?? []);
   return [...new Set([...first, ...languages])];
 }
 
