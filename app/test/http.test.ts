@@ -4,7 +4,7 @@ import { ApiError, call, UnreachableError } from '../src/lib/http';
 import { parseServerAddress, saveServerAddress } from '../src/lib/server';
 import { saveSession, sessionStore } from '../src/lib/session';
 import { aSession, aUser } from './support/fixtures';
-import { refusal, server } from './support/server';
+import { cutOff, refusal, server } from './support/server';
 import { secrets } from './support/storage';
 
 const user = aUser();
@@ -65,6 +65,17 @@ test("a refusal carries the server's message and fields, and a proxy's page coun
   });
   server.on(courseRoutes.list, refusal(502, 'Bad Gateway', { code: undefined }));
   await expect(call(courseRoutes.list)).rejects.toBeInstanceOf(UnreachableError);
+});
+
+test('a reply that stops half-way times out', async () => {
+  server.on(courseRoutes.list, cutOff);
+  await expect(call(courseRoutes.list, { timeoutMs: 1 })).rejects.toBeInstanceOf(UnreachableError);
+});
+
+test('a POST with nothing to send still has a JSON body', async () => {
+  server.on(courseRoutes.restore, {});
+  await call(courseRoutes.restore, { params: { id: 'course' } });
+  expect(server.calls(courseRoutes.restore)[0]!.body).toEqual({});
 });
 
 test.each([

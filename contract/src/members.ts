@@ -45,7 +45,12 @@ export const rosterRow = z.object({
 });
 export type RosterRow = z.output<typeof rosterRow>;
 
-export const rosterReport = z.object({ items: z.array(rosterRow), mailed: z.boolean() });
+export const rosterReport = z.object({
+  items: z.array(rosterRow),
+  mailed: z.boolean(),
+  /** Something to check before importing. */
+  warning: z.string().optional(),
+});
 export type RosterReport = z.output<typeof rosterReport>;
 
 const search = text('The search', 200, { optional: true }).default('');

@@ -27,7 +27,6 @@ describe('reading', () => {
       'semicolons under a title': `E-mail list, autumn term;;\n;;\n${clean.replaceAll(',', ';')};;\n`,
       'a separator line': `sep=;\n${clean.replaceAll(',', ';')}`,
       'UTF-16 with tabs': iconv.encode(clean.replaceAll(',', '\t'), 'utf16le', { addBOM: true }),
-      'Windows-1252': iconv.encode(clean, 'win1252'),
       'no header': clean.slice(clean.indexOf('\n') + 1),
       'split names and other columns':
         'ID,SURNAME,First name,E-Mail Address,Parent email,Role\n1,Müller,Zoë,ZOE@example.edu,p@example.org,Student\n2,Peña,José, jose@example.edu ,,Teacher',
@@ -150,6 +149,19 @@ describe('importing', () => {
       body: { code: reinvited[0].code, password: PASSWORD },
     });
     expect(session.user).toMatchObject({ displayName: 'New', role: 'student' });
+  });
+
+  test.for([
+    ['win1252', 'François Léger', true],
+    ['win1250', 'Małgorzata Wiśniewska', true],
+    ['win1251', 'Анна Смирнова', true],
+    ['utf16', 'Анна Смирнова', false],
+    ['utf8', 'Zoë', false],
+  ])('%s is read, with a warning where it had to be guessed', async ([encoding, displayName, guessed]) => {
+    const body = iconv.encode(`name,email\n${displayName},someone@example.edu`, encoding);
+    const { items, warning } = await server.admin.call(memberRoutes.previewRoster, { body });
+    expect(items).toMatchObject([{ displayName }]);
+    expect(warning !== undefined).toBe(guessed);
   });
 
   test('10,000 rows are all invited and enrolled, each with a code of their own', async () => {

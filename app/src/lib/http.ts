@@ -41,8 +41,19 @@ function noteServerTime(header: string | null): void {
   if (Math.abs(offset - clockOffsetMs) > 1500) clockOffsetMs = offset;
 }
 
+/** On a phone, reading a reply that was cut off or aborted never settles. */
+const unlessAborted = <T>(reading: Promise<T>, signal: AbortSignal): Promise<T> =>
+  new Promise((resolve, reject) => {
+    const abort = (): void => reject(new Error('Aborted'));
+    if (signal.aborted) abort();
+    signal.addEventListener('abort', abort);
+    reading.then(resolve, reject);
+  });
+
 async function exchange(route: Route, input: AnyCall, token?: string): Promise<unknown> {
-  const { params, query, body, signal, timeoutMs = route.bytes ? 300_000 : 30_000 } = input;
+  const { params, query, signal, timeoutMs = route.bytes ? 300_000 : 30_000 } = input;
+  // Given no body for these methods, Android sends one NUL byte of no type, which the server refuses.
+  const body = input.body ?? (['POST', 'PUT', 'PATCH'].includes(route.method) ? {} : undefined);
   const headers: Record<string, string> = {};
   if (token) headers.authorization = `Bearer ${token}`;
   if (body !== undefined)
@@ -61,13 +72,14 @@ async function exchange(route: Route, input: AnyCall, token?: string): Promise<u
       signal: controller.signal,
     });
     noteServerTime(response.headers.get('date'));
+    const readText = (): Promise<string> => unlessAborted(response.text(), controller.signal);
     if (response.status === 204) return undefined;
     if (response.status === 413 && !response.headers.get('content-type')?.includes('json'))
       throw new ApiError(413, { code: 'tooLarge', message: commonText.proxyLimit });
     if (route.textReply && response.ok && !response.headers.get('content-type')?.includes('html'))
-      return await response.text();
+      return await readText();
     // Whatever is not our JSON comes from a proxy or a Wi-Fi portal, and counts as no answer.
-    const json: unknown = JSON.parse(await response.text());
+    const json: unknown = JSON.parse(await readText());
     if (!response.ok) throw new ApiError(response.status, errorBody.parse(json));
     return json;
   } catch (error) {

@@ -111,7 +111,10 @@ export function RosterImportScreen({ navigation, route }: ScreenProps<'RosterImp
           </>
         }
       >
-        <RosterPreview rows={preview.data.items} />
+        <RosterPreview
+          rows={preview.data.items}
+          header={<Notice tone="warning" text={preview.data.warning} />}
+        />
       </Screen>
     );
   }

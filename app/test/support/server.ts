@@ -21,6 +21,9 @@ class Refusal {
 export const refusal = (status: number, message: string, more = {}) =>
   new Refusal(status, { code: 'refused', message, ...more });
 
+/** A scripted reply whose body never ends. */
+export const cutOff = {};
+
 let scripts: { route: Route; reply: unknown }[] = [];
 let received: Received[] = [];
 
@@ -88,7 +91,7 @@ const respond = (status: number, body: unknown) => ({
   status,
   ok: status < 400,
   headers: new Map([['content-type', 'application/json']]),
-  text: async () => JSON.stringify(body),
+  text: async () => (body === cutOff ? new Promise(() => {}) : JSON.stringify(body)),
 });
 
 export async function fetch(

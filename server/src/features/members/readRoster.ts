@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { displayName } from '@vlm/contract/auth';
 import { email } from '@vlm/contract/common';
 import type { CourseRole } from '@vlm/contract/courses';
@@ -157,6 +158,12 @@ function toEntry(cells: Cells, row: number): RosterEntry {
     problem,
   };
 }
+
+/** A few names are too little text to tell the old encodings apart for certain. */
+export const encodingWarning = (bytes: Buffer): string | undefined =>
+  isUtf8(bytes) || /^(fffe|feff)/.test(bytes.toString('hex', 0, 2))
+    ? undefined
+    : 'This file is not in Unicode, so its accented letters had to be guessed. If a name looks wrong, save it as "CSV UTF-8", or paste its rows.';
 
 /** The people in a CSV file or in pasted rows. Only blank rows, the header and what is above it go unreported. */
 export function readRoster(bytes: Buffer): RosterEntry[] {

@@ -6,7 +6,7 @@ import { addUsers } from '../auth/service';
 import { enrol } from '../courses/service';
 import { sendCodes } from './invitations';
 import * as queries from './queries';
-import { readRoster, type RosterEntry } from './readRoster';
+import { encodingWarning, readRoster, type RosterEntry } from './readRoster';
 
 /** Rows are taken this many at a time, with other requests let in between. */
 const BATCH = 500;
@@ -73,7 +73,7 @@ async function inBatches(
     await setImmediate();
     for (const { report } of await work(entries.slice(at, at + BATCH))) items.push(report);
   }
-  return { items, mailed: ctx.mailer.enabled };
+  return { items, mailed: ctx.mailer.enabled, warning: encodingWarning(bytes) };
 }
 
 export const previewRoster = (
