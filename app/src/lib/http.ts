@@ -15,6 +15,8 @@ export interface CallOptions {
   signal?: AbortSignal;
   /** 30 s unless given, or 5 minutes for a body of bytes. */
   timeoutMs?: number;
+  /** Lets the request outlive a page that is closing. */
+  keepalive?: boolean;
 }
 
 /** The second argument of a call, which may be left out where the route needs nothing. */
@@ -70,6 +72,7 @@ async function exchange(route: Route, input: AnyCall, token?: string): Promise<u
       headers,
       body: route.bytes ? (body as BodyInit) : JSON.stringify(body),
       signal: controller.signal,
+      keepalive: input.keepalive,
     });
     noteServerTime(response.headers.get('date'));
     const readText = (): Promise<string> => unlessAborted(response.text(), controller.signal);

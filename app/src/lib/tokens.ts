@@ -18,6 +18,11 @@ export const colors = {
   onDark: '#ffffff',
   dark: '#18181b',
   video: '#000000',
+  /** The player's bar over the picture, and the parts of its sliders. */
+  videoBar: 'rgba(9, 9, 11, 0.78)',
+  videoTrack: 'rgba(255, 255, 255, 0.22)',
+  videoBuffer: 'rgba(255, 255, 255, 0.4)',
+  primaryLight: '#a5b4fc',
   scrim: 'rgba(9, 9, 11, 0.5)',
   pressed: 'rgba(88, 85, 235, 0.1)',
   amber: '#f59e0b',

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import type { PlaybackClock } from '../lib/playbackClock';
+import type { PlaybackClock } from '../../lib/playbackClock';
 
 /** Something worked out from the playback position. The component renders again only when that changes. */
 export function useClockValue<T extends string | number | boolean | undefined>(

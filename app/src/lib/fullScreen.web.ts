@@ -1,0 +1,17 @@
+import type { Unsubscribe } from './listeners';
+
+type Lockable = ScreenOrientation & { lock?(orientation: 'landscape'): Promise<void> };
+
+/** The whole page goes full screen, as sheets render outside the player. Where that is refused, the player still fills the window. */
+export function enterFullScreen(onLeft: () => void): Unsubscribe {
+  const onChange = (): void => void (document.fullscreenElement || onLeft());
+  document.addEventListener('fullscreenchange', onChange);
+  document.documentElement
+    .requestFullscreen?.()
+    .then(() => (screen.orientation as Lockable).lock?.('landscape'))
+    .catch(() => undefined);
+  return () => {
+    document.removeEventListener('fullscreenchange', onChange);
+    if (document.fullscreenElement) void document.exitFullscreen();
+  };
+}

@@ -1,0 +1,7 @@
+import type { Unsubscribe } from './listeners';
+
+/** Shortcuts are for the web. */
+export const watchKeys =
+  (_handle: (key: string) => boolean): Unsubscribe =>
+  () =>
+    undefined;
