@@ -1,6 +1,10 @@
 import { attemptRoutes, quizRoutes } from '@vlm/contract/quizzes';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { HOUR, iso, MINUTE } from '../src/adapters/clock';
+import { transact } from '../src/context';
+import { findAttempt } from '../src/features/quizzes/attemptQueries';
+import { endBatch } from '../src/features/quizzes/ending';
 import { answerQuiz, publishedQuiz, single, takeQuiz } from './support/quizzes';
 import { type TestServer, testServer } from './support/server';
 
@@ -98,7 +102,7 @@ test('answers are taken up to the deadline, and the server then submits with no 
   expect((await save(attempt, 0, ['Nucleus'], 2)).body.code).toBe('attempt_over');
   expect((await start(quiz)).body.code).toBe('no_attempts_left');
   await expect
-    .poll(() => stored(attempt), { timeout: 20_000 })
+    .poll(() => stored(attempt))
     .toMatchObject({ state: 'graded', submittedAt: time, scoreMilli: 2000 });
 });
 
@@ -108,7 +112,7 @@ test('a deadline that passes while the server is down is met when it is back', a
   time += HOUR;
   await restarted;
   await expect
-    .poll(() => stored(attempt), { timeout: 20_000 })
+    .poll(() => stored(attempt))
     .toMatchObject({ state: 'graded', submittedAt: Date.parse(attempt.deadline), scoreMilli: 2000 });
   expect((await save(attempt, 0, ['Nucleus'], 2)).status).toBe(409);
 });
@@ -154,7 +158,7 @@ test.for([
   const statuses = (await Promise.all(saves)).map((reply) => reply.status);
   const taken = statuses.filter((status) => status === 200).length;
   expect(statuses.filter((status) => status === 409)).toHaveLength(30 - taken);
-  await expect.poll(async () => (await read(attempt, instructor)).score, { timeout: 20_000 }).toBe(taken);
+  await expect.poll(async () => (await read(attempt, instructor)).score).toBe(taken);
   expect(Object.keys((await read(attempt)).answers)).toHaveLength(taken);
 });
 
@@ -171,3 +175,21 @@ test('no attempt outlives a release that its start raced with', async () => {
     });
   }
 });
+
+// SQLite runs one transaction at a time, so only PostgreSQL can be caught in between.
+test.runIf(process.env.TEST_DATABASE_URL)(
+  'a save waits for a submission that is scored but not yet committed',
+  async () => {
+    const { body: attempt } = await start(await publish());
+    const { quiz } = await findAttempt(server.ctx.db, attempt.id);
+    const blocked = sql`select 1 from pg_stat_activity where datname = current_database() and wait_event = 'transactionid'`;
+    let saving;
+    await transact(server.ctx, async (tx) => {
+      await endBatch(tx, quiz, { id: attempt.id });
+      saving = save(attempt, 0, single.correct);
+      await expect.poll(async () => (await blocked.execute(server.ctx.db)).rows).not.toEqual([]);
+    });
+    expect((await saving).body.code).toBe('attempt_over');
+    expect(await read(attempt, instructor)).toMatchObject({ score: 0, revisions: {} });
+  },
+);
