@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { button, field } from './discussion';
 
 export type Timed = [startMs: number, endMs: number, text: string];
 
@@ -39,4 +40,29 @@ export async function watchOverlay(page: Page) {
     return seen;
   })()`);
   return () => seen.jsonValue();
+}
+
+export const playheadOf = (page: Page) =>
+  page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
+
+export async function setSpeed(page: Page, speed: number) {
+  await page.getByRole('button', { name: /^Speed/ }).click();
+  await page.getByRole('radio', { name: `${speed}×`, exact: true }).click();
+}
+
+/** Makes the video play or stand, whichever it does now. */
+export async function setPlaying(page: Page, playing: boolean) {
+  const named = (plays: boolean) => button(page, plays ? 'Pause' : 'Play');
+  await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
+  if (await named(!playing).isVisible()) await named(!playing).click();
+  await named(playing).waitFor();
+}
+
+export const openPicker = (page: Page) => page.getByRole('button', { name: /^Subtitles/ }).click();
+
+export async function translateInto(page: Page, typed: string) {
+  await openPicker(page);
+  await button(page, 'Translate…').click();
+  await field(page, 'Search languages').fill(typed);
+  await page.getByRole('dialog').getByRole('button', { name: typed }).click();
 }

@@ -43,6 +43,7 @@ export const trackText = {
   instructorsOnly: "Only the course's instructors can change subtitles.",
   emptyHint: 'Add a WebVTT or SRT file, so that students can read, search and translate this lecture.',
   add: 'Add subtitles',
+  another: 'Another file',
   chooseAnother: 'Choose another file',
   offline: 'Subtitles can be changed when you are back online.',
   tooLarge: (name: string): string =>

@@ -49,11 +49,17 @@ function Draft({ video, editing }: Parts): ReactElement {
       />
       <Notice tone="danger" text={editing.error} />
       <Inline wrap style={styles.buttons}>
-        <Button kind="text" label={commonText.cancel} onPress={editing.cancel} />
+        <Button compact kind="text" label={commonText.cancel} onPress={editing.cancel} />
         {!!editing.error && !!lang && (
-          <Button kind="secondary" label={text.chooseAnother} onPress={() => editing.pick(lang)} />
+          <Button compact kind="secondary" label={text.another} onPress={() => editing.pick(lang)} />
         )}
-        <Button label={text.upload} loading={editing.sending} disabled={!online} onPress={editing.upload} />
+        <Button
+          compact
+          label={text.upload}
+          loading={editing.sending}
+          disabled={!online}
+          onPress={editing.upload}
+        />
       </Inline>
     </Card>
   );

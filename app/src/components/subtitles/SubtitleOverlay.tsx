@@ -35,7 +35,7 @@ export function SubtitleOverlay({ subtitles, clock, bottom = 0 }: Props): ReactE
   const [height, setHeight] = useState(0);
   const lines = useShown(visible ? subtitles.lines : undefined, clock);
   const originals = useShown(visible ? subtitles.originals : undefined, clock);
-  const size = Math.max(15, height / 22) * subtitleScales[choices.size];
+  const size = Math.max(14, height / 22) * subtitleScales[choices.size];
 
   const draw = (line: Line, scale: number): ReactElement => (
     <CueText

@@ -29,8 +29,9 @@ function optionOf(lang: string, note?: string): Option {
   const { name, nativeName } = describeLanguage(lang);
   return {
     value: lang,
+    // The mark keeps a right-to-left name in line with the rest.
     label: name,
-    hint: [nativeName !== name && nativeName, note].filter(Boolean).join(' · '),
+    hint: [nativeName !== name && `\u200e${nativeName}`, note].filter(Boolean).join(' · '),
   };
 }
 

@@ -1,5 +1,5 @@
 import { needleOf } from '@vlm/contract/search';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { subtitleText as text } from '../../constants/subtitles';
 import type { PlaybackClock } from '../../lib/playbackClock';
@@ -38,7 +38,7 @@ function usePairs(
 
 function Searchable({ subtitles, lines, clock, onSeek }: Props & { lines: Line[] }): ReactElement {
   const [typed, setTyped] = useState('');
-  const needle = needleOf(useDeferredValue(typed));
+  const needle = needleOf(typed);
   const pairs = usePairs(lines, subtitles.originals);
   const finds = useFinds(lines, needle);
   const originalFinds = useFinds(subtitles.originals, needle);

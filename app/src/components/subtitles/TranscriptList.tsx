@@ -86,7 +86,8 @@ export function TranscriptList(props: Props): ReactElement {
   const shownRow = useRef(-Infinity);
   const [loaded, setLoaded] = useState(false);
   const [frame, setFrame] = useState('');
-  const [following, setFollowing] = useState(true);
+  const [held, setHeld] = useState<'playhead' | 'match' | 'nothing'>('playhead');
+  const following = held === 'playhead';
   const current = usePlayhead(
     clock,
     useCallback((ms: number) => lineAt(lines, ms), [lines]),
@@ -94,7 +95,7 @@ export function TranscriptList(props: Props): ReactElement {
 
   const leave = useCallback(() => {
     shownRow.current = -Infinity;
-    setFollowing(false);
+    setHeld('nothing');
   }, []);
 
   const show = useCallback((row: number) => {
@@ -114,16 +115,18 @@ export function TranscriptList(props: Props): ReactElement {
   }, [following, loaded, current, show, frame, originals]);
 
   useEffect(() => {
-    if (!found) return;
-    leave();
-    show(found.row);
-  }, [found, leave, show]);
+    if (found) setHeld('match');
+  }, [found]);
+
+  useEffect(() => {
+    if (held === 'match' && found) show(found.row);
+  }, [held, found, show, frame]);
 
   const seek = useRef(onSeek);
   useEffect(() => void (seek.current = onSeek));
   const onPress = useCallback((line: Line) => {
     seek.current(line.startMs);
-    setFollowing(true);
+    setHeld('playhead');
   }, []);
 
   const renderItem = useCallback(
@@ -154,7 +157,7 @@ export function TranscriptList(props: Props): ReactElement {
           onScrollBeginDrag={leave}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-          maintainVisibleContentPosition={unanchored}
+          keyExtractor={keyOf}
           contentContainerStyle={styles.content}
         />
       </View>
@@ -163,7 +166,7 @@ export function TranscriptList(props: Props): ReactElement {
           compact
           icon="locate"
           label={text.follow}
-          onPress={() => setFollowing(true)}
+          onPress={() => setHeld('playhead')}
           style={styles.back}
         />
       )}
@@ -171,7 +174,8 @@ export function TranscriptList(props: Props): ReactElement {
   );
 }
 
-const unanchored = { disabled: true };
+/** With keys, the list holds its place when rows above it change height, as they do when a translation arrives. */
+const keyOf = ({ index }: Line): string => String(index);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
