@@ -18,6 +18,9 @@ test('a link survives sign-in and reload, and the back arrow still works', async
   await page.getByRole('tab', { name: 'Files' }).click();
   await expect(page).toHaveURL(new RegExp(`/app/courses/${room.course.id}/files$`));
   await review(page, 'course-home');
+  await page.setViewportSize({ width: 320, height: 640 });
+  const label = page.getByRole('tab', { name: 'Quizzes' }).getByText('Quizzes');
+  await expect.poll(() => label.evaluate((node) => node.scrollWidth - node.clientWidth)).toBe(0);
   await page.reload();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('heading', { name: 'My Courses' })).toBeVisible();

@@ -84,6 +84,9 @@ test('a roster is previewed, imported into a course, and its links are saved', a
     .getByRole('button', { name: 'Cancel' })
     .click();
   await review(page, 'roster-done');
+  expect(await page.evaluate(() => dispatchEvent(new Event('beforeunload', { cancelable: true })))).toBe(
+    false,
+  );
   const download = page.waitForEvent('download');
   await button(page, 'Save links as CSV').click();
   expect(await readFile(await (await download).path(), 'utf8')).toContain(

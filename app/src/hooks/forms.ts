@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { commonText } from '../constants/common';
+import { askBeforeClosing } from '../lib/browserTabs';
 import { confirm, type Question } from '../lib/feedback';
 
 /** A form checked by a schema, so that the app and the server apply the same rules. */
@@ -21,6 +22,7 @@ export function useLeaveGuard(
 ): (navigate: () => void) => void {
   const navigation = useNavigation();
   const released = useRef(false);
+  useEffect(() => askBeforeClosing(() => dirty && !released.current), [dirty]);
   usePreventRemove(dirty, async ({ data: { action } }) => {
     // A reset is the app's own doing: the course is gone.
     if (released.current || action.type === 'RESET' || (await confirm(question))) navigation.dispatch(action);

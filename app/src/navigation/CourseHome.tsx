@@ -116,5 +116,12 @@ const hiddenOnWeb: object = { visibility: 'hidden' };
 
 const styles = StyleSheet.create({
   scene: { flex: 1 },
-  label: { fontFamily: fonts.medium, fontWeight: '400', fontSize: 11, lineHeight: 14, marginHorizontal: -5 },
+  label: {
+    fontFamily: fonts.medium,
+    fontWeight: '400',
+    fontSize: 11,
+    lineHeight: 14,
+    marginHorizontal: -5,
+    maxWidth: 80,
+  },
 });

@@ -35,12 +35,12 @@ export function Tabs<T extends string>({ options, value, onChange }: Props<T>): 
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', borderBottomWidth: 1, borderColor: colors.border },
   tab: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
     minHeight: sizes.touch,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },
