@@ -8,6 +8,7 @@ import { boardRoutes } from '@vlm/contract/board';
 import { chatRoutes } from '@vlm/contract/chat';
 import { noteRoutes } from '@vlm/contract/notes';
 import { changeSettings, say, startThread, writeNote } from '../server/test/support/discussion';
+import { addReadyVideo } from '../server/test/support/videos';
 import { button, field, seen, tab } from './support/discussion';
 import { test as base, expect, review, startBuiltServer } from './support/test';
 
@@ -166,6 +167,27 @@ test('with no network the app starts, shows its lists and keeps its queue', asyn
       { title: 'Stomata', body: 'From the laptop' },
     ]);
   expect((await student.call(chatRoutes.list, { params })).items).toHaveLength(2);
+});
+
+test('a transcript that was opened can be read after a start with no network', async ({
+  room,
+  open,
+  link,
+}) => {
+  const subtitles =
+    'WEBVTT\n\n00:01.000 --> 00:02.000\nLeaves catch light.\n\n00:50.000 --> 00:52.000\nRoots draw water.\n';
+  await addReadyVideo(room.instructor, room.course.id, { seconds: 90, title: 'Plants', subtitles });
+  const page = await open(room.student, link.at(`courses/${room.course.id}/videos`));
+  await seen(page, 'Plants').click();
+  await isCached(page, 'Roots draw water.', 'playbackUrl');
+  await shellIsKept(page);
+
+  link.cut();
+  await page.goto(link.at(`courses/${room.course.id}/videos`));
+  await expect(banner(page)).toBeVisible();
+  await seen(page, 'Plants').first().click();
+  await expect(seen(page, 'Roots draw water.')).toBeVisible();
+  await review(page, 'player-offline');
 });
 
 test('two tabs share one queue, and a refused write stays as a draft', async ({ room, open, link }) => {

@@ -18,11 +18,11 @@ import { commonText } from '../constants/common';
 import { noteText as text } from '../constants/discussion';
 import { useOnline } from '../contexts/connection';
 import { useSession } from '../contexts/session';
-import { usePagedQuery } from '../hooks/api';
 import { useCourse } from '../hooks/courses';
 import { useLeaveGuard, useSchemaForm } from '../hooks/forms';
 import { saveNote, useNote } from '../hooks/notes';
 import { report, useRescue } from '../hooks/outbox';
+import { useVideos } from '../hooks/videos';
 import { parseClock } from '../lib/clockTime';
 import { showSnack } from '../lib/feedback';
 import { formatClock } from '../lib/format';
@@ -69,7 +69,7 @@ function NoteForm({ route, navigation, note }: Props & { note?: Note }): ReactEl
   const video = useController({ control, name: 'videoId' }).field;
   const visibility = useController({ control, name: 'visibility' }).field;
 
-  const videos = usePagedQuery(videoRoutes.list, { params: { id: courseId }, topic: 'videos' });
+  const videos = useVideos(courseId);
   const titles = new Map<string, string>();
   if (linkedId) {
     const playing = queryClient.getQueryData<VideoDetail>(
