@@ -145,6 +145,10 @@ test('a transcript of 10,000 cues follows, gives way to scrolling, seeks and is 
   await button(page, 'Previous match').click();
   await expect(seen(page, '3 of 3')).toBeVisible();
   await expect(found(8017)).toBeInViewport();
+  const inPageOrder = (await transcriptOf(page).getByRole('button').allTextContents()).map((row) =>
+    Number(/Line (\d+)/.exec(row)![1]),
+  );
+  expect(inPageOrder).toEqual(inPageOrder.toSorted((a, b) => a - b));
   await review(page, 'transcript-search');
   await expect(found(8017)).toBeInViewport();
   await found(8017).click();

@@ -16,6 +16,7 @@ import { type Line, lineAt } from '../../lib/timeline';
 import { radius, shadows, space } from '../../lib/tokens';
 import type { Finds } from '../../lib/transcriptSearch';
 import { Button } from '../ui';
+import { OrderedCell } from '../ui/OrderedCell';
 import { CueRow } from './CueRow';
 import { CueText } from './CueText';
 import { usePlayhead } from './playhead';
@@ -158,6 +159,7 @@ export function TranscriptList(props: Props): ReactElement {
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
           keyExtractor={keyOf}
+          CellRendererComponent={OrderedCell}
           contentContainerStyle={styles.content}
         />
       </View>
