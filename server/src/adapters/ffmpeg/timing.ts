@@ -41,7 +41,8 @@ export async function measureStreams(
     const at = (Number.isNaN(shown) ? decoded : shown) + stream.shift;
     stream.start = Math.min(stream.start, at);
     stream.last = Math.max(stream.last, at);
-    stream.end = Math.max(stream.end, at + duration);
+    // Durations may go with the order of decoding, so only the last one says anything about the end.
+    stream.end = stream.last + duration;
   }
   await ffmpeg.probe(
     [

@@ -36,9 +36,12 @@ const plans: Record<Footage, Plan> = {
   },
 };
 
+/** Under a copy of camera footage, which gives the full detail, this takes the place of the first step. */
+const belowCopy: Step = { lines: 540, maxFps: 30, crf: 23, maxKbps: 1600, preset: 'veryfast' };
+
 /** The source's rate divided by a whole number, so that motion stays even. */
 const rateOf = ({ fps }: Picture, maxFps: number): number =>
-  Number((fps / Math.ceil(fps / maxFps - 0.05)).toFixed(5));
+  Number((fps / Math.ceil(fps / maxFps - 0.05)).toFixed(3));
 
 const rungOf = (picture: Picture, { lines, maxFps, ...quality }: Step): Rung => ({
   ...fit(picture, lines),
@@ -56,9 +59,10 @@ export const draftOf = (picture: Picture, footage: Footage): Encoding => ({
 /** `copy` is a rendition with the source's own packets. It stays as the best quality where `keyframes` is `source`. */
 export function ladderOf(picture: Picture, footage: Footage, copy?: { bitsPerSec: number }): Encoding {
   const { steps, keyframeSec } = plans[footage];
-  const rungs = steps.map((step) => rungOf(picture, step));
+  const keepsCopy = copy && footage === 'camera';
+  const rungs = (keepsCopy ? steps.with(0, belowCopy) : steps).map((step) => rungOf(picture, step));
   const last = rungs.at(-1)!;
-  if (copy && footage === 'camera') {
+  if (keepsCopy) {
     const below = rungs.filter(
       (rung) =>
         rung.height <= 0.75 * picture.height || (rung === last && copy.bitsPerSec > last.maxKbps * 1000),
