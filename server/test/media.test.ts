@@ -99,6 +99,13 @@ test('camera footage keeps its copy as the best quality, and every quality switc
   expect(only.sound).toBeDefined();
 });
 
+test('two qualities of one size each have their own link, the leaner first', async () => {
+  const { qualities } = (await watching()).video;
+  expect(qualities.map(({ height }) => height)).toEqual([180, 180]);
+  const [lean, rich] = await Promise.all(qualities.map(({ url }) => fetchStream(server, url)));
+  expect(lean.pictures[0].bytes.length).toBeLessThan(rich.pictures[0].bytes.length);
+});
+
 test('a rendition that the ladder replaces goes on playing, and is removed once no link can reach it', async () => {
   const { video, course, pictures, get } = await watching();
   const { id, storageKey } = await server.ctx.db

@@ -48,7 +48,9 @@ export function mediaPlaylist(id: string, segments: Segment[]): string {
 export function offered(renditions: Rendition[]): { pictures: Rendition[]; sound?: Rendition } {
   const current = renditions.filter((rendition) => rendition.retiredAt === null);
   return {
-    pictures: current.filter(({ kind }) => kind === 'picture').sort((a, b) => a.height - b.height),
+    pictures: current
+      .filter(({ kind }) => kind === 'picture')
+      .sort((a, b) => a.height - b.height || a.bitsPerSec - b.bitsPerSec),
     sound: current.find(({ kind }) => kind === 'sound'),
   };
 }

@@ -36,11 +36,12 @@ const lastingHeaders = ({ clock }: Context, grant: Grant, type: string): Record<
   'cache-control': `private, max-age=${Math.floor((grant.expiresAt - clock.now()) / SECOND)}, immutable`,
 });
 
-/** `master` offers every quality, and `master-720` only the best one up to that height. */
-function masterOf(grant: Grant, maxHeight?: number): Playlist | undefined {
+/** `master` offers every quality, and `master-ID` only that rendition. */
+function masterOf(grant: Grant, onlyId?: string): Playlist | undefined {
   const { pictures, sound } = offered(grant.renditions);
   if (pictures.length === 0 && !sound) return undefined;
-  const only = maxHeight && (pictures.findLast(({ height }) => height <= maxHeight) ?? pictures[0]);
+  const only = grant.renditions.find(({ id, kind }) => id === onlyId && kind === 'picture');
+  if (onlyId && !only) return undefined;
   return {
     text: masterPlaylist({ pictures: only ? [only] : pictures, sound }),
     headers: { 'content-type': PLAYLIST_TYPE, 'cache-control': 'no-store' },
@@ -48,8 +49,8 @@ function masterOf(grant: Grant, maxHeight?: number): Playlist | undefined {
 }
 
 async function find(ctx: Context, grant: Grant, name: string): Promise<Playlist | ServedObject | undefined> {
-  const master = /^master(?:-(\d+))?\.m3u8$/.exec(name);
-  if (master) return masterOf(grant, master[1] ? Number(master[1]) : undefined);
+  const master = /^master(?:-(\w+))?\.m3u8$/.exec(name);
+  if (master) return masterOf(grant, master[1]);
   if (name === 'poster.jpg' && grant.posterKey) {
     const sizeBytes = await ctx.storage.size(grant.posterKey);
     const headers = lastingHeaders(ctx, grant, 'image/jpeg');

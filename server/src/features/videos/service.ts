@@ -87,11 +87,11 @@ export async function getVideo(ctx: Context, caller: Caller, id: string): Promis
     tracks: await tracksOf(ctx, id),
     playbackUrl: ready ? `${path}/master.m3u8` : null,
     playbackExpiresAt: ready ? iso(expiresAt) : null,
-    qualities: pictures.map(({ width, height, bitsPerSec }) => ({
+    qualities: pictures.map(({ id: renditionId, width, height, bitsPerSec }) => ({
       width,
       height,
       bitsPerSec: bitsPerSec + (sound?.bitsPerSec ?? 0),
-      url: `${path}/master-${height}.m3u8`,
+      url: `${path}/master-${renditionId}.m3u8`,
     })),
     next: (await queries.nextReady(ctx.db, row)) ?? null,
   };
