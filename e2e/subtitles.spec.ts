@@ -168,7 +168,7 @@ test('a reader who has scrolled away keeps their place when the rows change heig
   room,
   open,
 }) => {
-  const subtitles = vttOf(evenCues(900, 4000, (at) => `Line ${at} just fits on one row`));
+  const subtitles = vttOf(evenCues(900, 4000, (at) => `Line ${at} only just fits on one row`));
   const { id } = await addReadyVideo(room.instructor, room.course.id, { subtitles });
   const page = await open(room.student, `videos/${id}`);
   await field(page, 'Search the transcript').fill('line 600 ');

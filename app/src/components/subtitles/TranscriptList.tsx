@@ -67,6 +67,15 @@ function watchScrolling(area: HTMLElement, onScroll: () => void): () => void {
   return () => watching.abort();
 }
 
+/** Scrolls only once the row is out of the upper part of the list, since text that stands still is easier to read. */
+function bringIntoView(list: FlashListRef<Line>, index: number): void {
+  const { y = 0, height = 0 } = list.getLayout(index) ?? {};
+  const room = list.getWindowSize().height;
+  const top = y - list.getAbsoluteLastScrollOffset();
+  if (top >= 0 && top + height <= room * 0.8) return;
+  void list.scrollToIndex({ index, viewPosition: 0.15, animated: Math.abs(top) < room * 1.5 });
+}
+
 interface Props {
   lines: Line[];
   /** The original's lines for each row, when both languages show. */
@@ -84,7 +93,6 @@ export function TranscriptList(props: Props): ReactElement {
   const { lines, originals, finds, originalFinds, found, clock, onSeek } = props;
   const list = useRef<FlashListRef<Line>>(null);
   const area = useRef<View>(null);
-  const shownRow = useRef(-Infinity);
   const [loaded, setLoaded] = useState(false);
   const [frame, setFrame] = useState('');
   const [held, setHeld] = useState<'playhead' | 'match' | 'nothing'>('playhead');
@@ -94,16 +102,11 @@ export function TranscriptList(props: Props): ReactElement {
     useCallback((ms: number) => lineAt(lines, ms), [lines]),
   );
 
-  const leave = useCallback(() => {
-    shownRow.current = -Infinity;
-    setHeld('nothing');
-  }, []);
-
-  const show = useCallback((row: number) => {
-    const animated = Math.abs(row - shownRow.current) <= 3;
-    shownRow.current = row;
-    void list.current?.scrollToIndex({ index: Math.max(0, row), viewPosition: 0.3, animated });
-  }, []);
+  const leave = useCallback(() => setHeld('nothing'), []);
+  const show = useCallback(
+    (row: number) => list.current && bringIntoView(list.current, Math.max(0, row)),
+    [],
+  );
 
   useEffect(() => {
     if (Platform.OS === 'web') return watchScrolling(area.current as unknown as HTMLElement, leave);
@@ -120,8 +123,8 @@ export function TranscriptList(props: Props): ReactElement {
   }, [found]);
 
   useEffect(() => {
-    if (held === 'match' && found) show(found.row);
-  }, [held, found, show, frame]);
+    if (held === 'match' && found && loaded) show(found.row);
+  }, [held, found, loaded, show, frame]);
 
   const seek = useRef(onSeek);
   useEffect(() => void (seek.current = onSeek));
