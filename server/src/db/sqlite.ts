@@ -13,6 +13,7 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { Outage } from '../adapters/outages';
+import { type WalSync, walSync } from './wal-sync';
 
 // The driver gives no result code for a statement that returns rows, so these go by SQLite's fixed wording.
 export const isLocked = (error: Error): boolean => error.message.includes('database is locked');
@@ -34,10 +35,11 @@ function guarded<T>(work: () => T): T {
   }
 }
 
-function open(path: string): SqliteDatabase {
+function open(path: string, wal: WalSync): SqliteDatabase {
   const database = new DatabaseSync(path);
+  // NORMAL leaves out only the sync of the log after a commit, which `wal` does off the main thread.
   // The size limit shrinks the log again after a long backup has kept it from being reused.
-  database.exec(`pragma busy_timeout = 5000; pragma journal_mode = WAL; pragma synchronous = FULL;
+  database.exec(`pragma busy_timeout = 5000; pragma journal_mode = WAL; pragma synchronous = NORMAL;
     pragma journal_size_limit = ${64 * 2 ** 20}; pragma cache_size = -65536`);
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
@@ -46,10 +48,16 @@ function open(path: string): SqliteDatabase {
     sizeCalculation: (_, sql) => sql.length,
     memoMethod(sql) {
       const statement = database.prepare(sql);
+      const mayWrite = !/^\s*select\b/i.test(sql);
+      function execute<T>(work: () => T): T {
+        const result = guarded(work);
+        if (mayWrite) wal.noteWrite();
+        return result;
+      }
       return {
         reader: statement.columns().length > 0,
-        all: (values) => guarded(() => statement.all(...values)),
-        run: (values) => guarded(() => statement.run(...values)),
+        all: (values) => execute(() => statement.all(...values)),
+        run: (values) => execute(() => statement.run(...values)),
         iterate: (values) => statement.iterate(...values),
       };
     },
@@ -64,6 +72,25 @@ function open(path: string): SqliteDatabase {
 }
 
 class Driver extends SqliteDriver {
+  constructor(
+    database: SqliteDatabase,
+    private readonly wal: WalSync,
+  ) {
+    super({ database });
+  }
+
+  /** Kysely waits for this before a query or transaction resolves. Others use the connection in the meantime. */
+  override async releaseConnection(): Promise<void> {
+    const durable = this.wal.settle();
+    await super.releaseConnection();
+    await durable;
+  }
+
+  override async destroy(): Promise<void> {
+    await this.wal.close();
+    await super.destroy();
+  }
+
   /** A transaction that took the write lock late would fail at once if a command such as `vlm backup` wrote first. */
   override async beginTransaction(
     connection: DatabaseConnection,
@@ -83,9 +110,10 @@ class Adapter extends SqliteAdapter {
 }
 
 export function sqliteDialect(path: string): Dialect {
-  const database = guarded(() => open(path));
+  const wal = walSync(`${path}-wal`);
+  const database = guarded(() => open(path, wal));
   return {
-    createDriver: () => new Driver({ database }),
+    createDriver: () => new Driver(database, wal),
     createAdapter: () => new Adapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (db) => new SqliteIntrospector(db),
