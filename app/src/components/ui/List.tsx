@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Column, scrollsByKeyboard, type Width } from './Layout';
 import { Notice } from './Notice';
+import { OrderedCell } from './OrderedCell';
 import { type QueryState, QueryStatus, Spinner } from './QueryView';
 
 interface Paging {
@@ -54,6 +55,7 @@ export function List<T>(props: Props<T>): ReactElement {
       <FlashList
         data={items}
         keyExtractor={idOf}
+        CellRendererComponent={OrderedCell}
         renderItem={({ item, index }) => (
           <Column width={width} style={{ paddingBottom: space[gap] }}>
             {renderItem(item, index)}
