@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { gradeRoutes } from '@vlm/contract/grades';
 import { saveFile } from '../src/lib/saveFile';
 import { GradesScreen } from '../src/screens/GradesScreen';
-import { press } from './support/quizzes';
+import { press } from './support/input';
 import { aCourse, refusal, renderScreen, server } from './support/render';
 
 jest.mock('../src/lib/saveFile');
@@ -14,7 +14,6 @@ const lab = {
   quizId: null,
   posted: false,
   postable: true,
-  blanks: 1,
 };
 const quiz = { ...lab, id: 'quiz', title: 'Quiz', quizId: 'q', postable: false };
 const row = (displayName: string, scores = {}) => ({
@@ -83,6 +82,7 @@ test('a typed score survives a failed save and a stray close, and an empty one c
 
 test("posting warns of blanks, and a quiz's item waits for its release", async () => {
   await teach();
+  server.on(gradeRoutes.item, { ...lab, blanks: 1 });
   server.on(gradeRoutes.updateItem, { ...lab, posted: true });
   await press('Actions for Lab');
   fireEvent.press(screen.getByText('Post to students'));

@@ -4,7 +4,8 @@ import { QuizResultScreen } from '../src/screens/QuizResultScreen';
 import { QuizScreen } from '../src/screens/QuizScreen';
 import { QuizTakingScreen } from '../src/screens/QuizTakingScreen';
 import { QuizzesScreen } from '../src/screens/QuizzesScreen';
-import { anAttempt, aQuiz, press, questions } from './support/quizzes';
+import { press } from './support/input';
+import { anAttempt, aQuiz, questions } from './support/quizzes';
 import { aCourse, refusal, renderScreen, server, setOnline } from './support/render';
 import { rows } from './support/storage';
 

@@ -1,4 +1,3 @@
-import './support/datePicker';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { attemptRoutes, quizRoutes } from '@vlm/contract/quizzes';
@@ -6,7 +5,8 @@ import { Platform } from 'react-native';
 import { MarkingScreen } from '../src/screens/MarkingScreen';
 import { QuizEditorScreen } from '../src/screens/QuizEditorScreen';
 import { QuizScreen } from '../src/screens/QuizScreen';
-import { anAttempt, aQuiz, press, questions, taught, type } from './support/quizzes';
+import { press, type } from './support/input';
+import { anAttempt, aQuiz, questions, taught } from './support/quizzes';
 import { aCourse, refusal, renderScreen, server } from './support/render';
 
 const course = aCourse({ myRole: 'instructor' });

@@ -15,8 +15,6 @@ export const gradeItem = z.object({
 export type GradeItem = z.output<typeof gradeItem>;
 
 export const listedGradeItem = gradeItem.extend({
-  /** How many students have no score. */
-  blanks: z.int(),
   /** False until the item's quiz is released. */
   postable: z.boolean(),
 });
@@ -81,6 +79,12 @@ export const gradeRoutes = defineRoutes({
     summary: 'Add a grade item, not yet posted',
     body: gradeItemFields,
     reply: gradeItem,
+  },
+  item: {
+    method: 'GET',
+    path: '/grade-items/:id',
+    summary: 'One grade item, with how many students have no score in it',
+    reply: gradeItem.extend({ blanks: z.int() }),
   },
   updateItem: {
     method: 'PATCH',

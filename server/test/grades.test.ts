@@ -20,6 +20,7 @@ const change = (item, body) => instructor.send(gradeRoutes.updateItem, { params:
 const post = (item) => change(item, { posted: true });
 const mine = (who = student, query = {}) => who.call(gradeRoutes.mine, { params: course, query });
 const items = async () => (await instructor.call(gradeRoutes.items, { params: course })).items;
+const blanks = async (item) => (await instructor.call(gradeRoutes.item, { params: item })).blanks;
 const roster = (query = {}) => instructor.call(gradeRoutes.roster, { params: course, query });
 
 test('a grade shows, and counts, only while it is posted; posting notifies once', async () => {
@@ -27,7 +28,8 @@ test('a grade shows, and counts, only while it is posted; posting notifies once'
   await enter(item, 17.5);
   expect(await mine()).toEqual({ items: [], total: null });
   expect((await student.call(notificationRoutes.list)).items).toEqual([]);
-  expect(await items()).toMatchObject([{ blanks: 1, postable: true }]);
+  expect(await items()).toMatchObject([{ postable: true }]);
+  expect(await blanks(item)).toBe(1);
 
   await post(item);
   await post(item);
@@ -79,7 +81,8 @@ test("a quiz's item holds the best attempt, can be overridden, and is posted onl
   const quiz = await publishedQuiz(room, { maxAttempts: 3, questions: [single, multi] });
   for (const values of [[single.correct], [[], multi.correct], []]) await takeQuiz(student, quiz, values);
   const [item] = await items();
-  expect(item).toMatchObject({ maxPoints: 5, blanks: 1, postable: false });
+  expect(item).toMatchObject({ maxPoints: 5, postable: false });
+  expect(await blanks(item)).toBe(1);
   expect((await post(item)).body.code).toBe('quiz_not_released');
   expect((await change(item, { maxPoints: 50 })).body.code).toBe('quiz_item');
   expect((await instructor.send(gradeRoutes.removeItem, { params: item })).body.code).toBe('quiz_item');

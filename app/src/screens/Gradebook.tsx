@@ -65,16 +65,20 @@ function useItemMenu(edit: (item: ListedGradeItem) => void): (item: ListedGradeI
   const navigation = useNavigation();
   const update = useRouteMutation(gradeRoutes.updateItem, { refresh: gradeReads });
   const remove = useRouteMutation(gradeRoutes.removeItem, { refresh: gradeReads });
+  const post = (id: string, posted: boolean): void => update.mutate({ params: { id }, body: { posted } });
+  const askToPost = useRouteMutation(gradeRoutes.item, {
+    onSuccess: async ({ id, title, blanks }) =>
+      (await confirm(text.askPost(title, blanks))) && post(id, true),
+  });
   return (item) => {
-    const { id, title, quizId, posted, postable, blanks } = item;
-    const post = (to: boolean): void => update.mutate({ params: { id }, body: { posted: to } });
+    const { id, title, quizId, posted, postable } = item;
     return [
-      posted && { label: text.unpost, icon: 'eye-off-outline', onPress: () => post(false) },
+      posted && { label: text.unpost, icon: 'eye-off-outline', onPress: () => post(id, false) },
       !posted &&
         postable && {
           label: text.post,
           icon: 'send-outline',
-          onPress: async () => (await confirm(text.askPost(title, blanks))) && post(true),
+          onPress: () => askToPost.mutate({ params: { id } }),
         },
       !postable &&
         !!quizId && {

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Attempt, Question, Quiz } from '@vlm/contract/quizzes';
 
 const quizId = randomUUID();
@@ -64,14 +63,3 @@ export const anAttempt = (courseId: string, fields: Partial<Attempt> = {}): Atte
   revisions: {},
   ...fields,
 });
-
-/** Presses the frontmost control of that name. */
-export async function press(name: string | RegExp, role = 'button') {
-  const control = (await screen.findAllByRole(role, { name })).at(-1);
-  await act(async () => void fireEvent.press(control));
-}
-
-export async function type(label: string, text: string) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}

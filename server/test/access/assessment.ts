@@ -73,6 +73,7 @@ export const rules: Rule[] = [
     allow: 'teacher',
     call: async (world) => ({ ...(await item(world)), body: { posted: true } }),
   },
+  { route: gradeRoutes.item, allow: 'teacher', call: item },
   { route: gradeRoutes.removeItem, allow: 'teacher', call: item },
   {
     route: gradeRoutes.enter,

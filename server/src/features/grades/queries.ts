@@ -33,14 +33,24 @@ export function pageItems(
   db: Db,
   courseId: string,
   page: PageQuery,
-): Promise<Page<GradeItemRow & { blanks: number | null; quizState: string | null }>> {
-  const blanks = studentsOf(db, courseId)
-    .select(db.fn.countAll<number>().as('count'))
-    .where(scoreOf('enrolments.userId'), 'is', null);
+): Promise<Page<GradeItemRow & { quizState: string | null }>> {
   const query = itemsOf(db, courseId)
     .leftJoin('quizzes', 'quizzes.id', 'gradeItems.quizId')
-    .select(['quizzes.state as quizState', blanks.as('blanks')]);
+    .select('quizzes.state as quizState');
   return paginate(query, page, [...itemOrder]);
+}
+
+export function findItem(db: Db, id: string): Promise<GradeItemRow | undefined> {
+  return db.selectFrom('gradeItems').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export async function countBlanks(db: Db, { id, courseId }: GradeItemRow): Promise<number> {
+  const { count } = await studentsOf(db, courseId)
+    .innerJoin('gradeItems', (join) => join.on('gradeItems.id', '=', id))
+    .select(db.fn.countAll<number>().as('count'))
+    .where(scoreOf('enrolments.userId'), 'is', null)
+    .executeTakeFirstOrThrow();
+  return count;
 }
 
 /** The item, once no other transaction holds it, so that a score and a lowered maximum cannot pass each other. */

@@ -5,6 +5,7 @@ import * as grades from './service';
 export const routes: Routes = ({ on, ctx }) => {
   on(gradeRoutes.mine, ({ caller, params, query }) => grades.myGrades(ctx, caller, params.id, query));
   on(gradeRoutes.items, ({ caller, params, query }) => grades.listItems(ctx, caller, params.id, query));
+  on(gradeRoutes.item, ({ caller, params }) => grades.getItem(ctx, caller, params.id));
   on(gradeRoutes.roster, ({ caller, params, query }) => grades.listRoster(ctx, caller, params.id, query));
   on(gradeRoutes.addItem, ({ caller, params, body }) => grades.addItem(ctx, caller, params.id, body));
   on(gradeRoutes.updateItem, ({ caller, params, body }) => grades.updateItem(ctx, caller, params.id, body));

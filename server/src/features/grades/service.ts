@@ -74,9 +74,17 @@ export async function listItems(
   await requireCourse(ctx, caller, courseId, { teach: true });
   return mapPage(await queries.pageItems(ctx.db, courseId, query), (row) => ({
     ...toItem(row),
-    blanks: row.blanks ?? 0,
     postable: row.quizId === null || row.quizState === 'released',
   }));
+}
+
+export async function getItem(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+): Promise<GradeItem & { blanks: number }> {
+  const { row } = await requireInCourse(ctx, caller, await queries.findItem(ctx.db, id), { teach: true });
+  return { ...toItem(row), blanks: await queries.countBlanks(ctx.db, row) };
 }
 
 export async function listRoster(
