@@ -39,7 +39,8 @@ try {
   await page.getByText(course.name).click();
   await page.getByText(video.title, { exact: true }).first().click();
   await expect(page.getByText('Photosynthesis feeds the leaf.').first()).toBeVisible({ timeout: 60_000 });
-  await page.waitForFunction('document.querySelector("video")?.readyState >= 2');
+  const loaded = () => page.locator('video').evaluate((element: HTMLVideoElement) => element.readyState);
+  await expect.poll(loaded, { timeout: 60_000 }).toBeGreaterThanOrEqual(2);
   console.log(`The installed vlm runs the core job on Node ${process.version}.`);
 } finally {
   await browser.close();
