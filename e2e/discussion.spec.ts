@@ -56,6 +56,9 @@ test('a long chat opens at its end, pages back, and keeps text that is too long'
   await expect(button(page, 'Show earlier messages')).toHaveCount(0);
   await expect(seen(page, 'Line 21')).toBeInViewport();
   await scrollUpTo(seen(page, 'Line 1'));
+  // A screen reader follows the order in the page, which recycled rows must keep.
+  const lines = await page.getByText(/^Line \d+$/).allTextContents();
+  expect(lines.slice(0, 8)).toEqual([1, 2, 3, 4, 5, 6, 7, 8].map((count) => `Line ${count}`));
   await field(page, 'Message').fill('Mine');
   await field(page, 'Message').press('Enter');
   await expect(seen(page, 'Mine')).toBeInViewport();
