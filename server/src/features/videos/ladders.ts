@@ -31,7 +31,7 @@ const plans: Record<Footage, Plan> = {
     steps: [
       { lines: 720, maxFps: 30, crf: 23, maxKbps: 2800, preset: 'veryfast' },
       { lines: 360, maxFps: 30, crf: 24, maxKbps: 700, preset: 'veryfast' },
-      { lines: 240, maxFps: 15, crf: 27, maxKbps: 180, preset: 'veryfast' },
+      { lines: 240, maxFps: 30, crf: 27, maxKbps: 180, preset: 'veryfast' },
     ],
   },
 };
