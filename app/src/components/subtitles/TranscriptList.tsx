@@ -2,13 +2,14 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   memo,
   type ReactElement,
+  type RefObject,
   useCallback,
   useEffect,
   useRef,
   useState,
   useSyncExternalStore,
 } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { type NativeScrollEvent, type NativeSyntheticEvent, Platform, StyleSheet, View } from 'react-native';
 import { subtitleText as text } from '../../constants/subtitles';
 import type { Store } from '../../lib/listeners';
 import type { PlaybackClock } from '../../lib/playbackClock';
@@ -76,6 +77,15 @@ function bringIntoView(list: FlashListRef<Line>, index: number): void {
   void list.scrollToIndex({ index, viewPosition: 0.15, animated: Math.abs(top) < room * 1.5 });
 }
 
+/** Each pass measures more rows and so shifts the rest. This goes on until the row stays at the top. */
+async function settleAt(list: RefObject<FlashListRef<Line> | null>, index: number): Promise<void> {
+  for (let pass = 0; pass < 12 && list.current; pass++) {
+    const before = list.current.getLayout(index)?.y;
+    await list.current.scrollToIndex({ index });
+    if (pass > 0 && list.current?.getLayout(index)?.y === before) return;
+  }
+}
+
 interface Props {
   lines: Line[];
   /** The original's lines for each row, when both languages show. */
@@ -94,7 +104,7 @@ export function TranscriptList(props: Props): ReactElement {
   const list = useRef<FlashListRef<Line>>(null);
   const area = useRef<View>(null);
   const [loaded, setLoaded] = useState(false);
-  const [frame, setFrame] = useState('');
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
   const [held, setHeld] = useState<'playhead' | 'match' | 'nothing'>('playhead');
   const following = held === 'playhead';
   const current = usePlayhead(
@@ -119,12 +129,28 @@ export function TranscriptList(props: Props): ReactElement {
   }, [following, loaded, current, show, frame, originals]);
 
   useEffect(() => {
-    if (found) setHeld('match');
+    setHeld((before) => (found ? 'match' : before === 'match' ? 'nothing' : before));
   }, [found]);
 
   useEffect(() => {
     if (held === 'match' && found && loaded) show(found.row);
   }, [held, found, loaded, show, frame]);
+
+  // A new width makes the list forget its rows' heights, and with them the reader's place.
+  const place = useRef({ row: 0, width: 0, restoring: 0 });
+  useEffect(() => {
+    // A screen that another covers has no width.
+    if (frame.width === 0 || frame.width === place.current.width) return;
+    place.current.width = frame.width;
+    if (held !== 'nothing') return;
+    place.current.restoring++;
+    void settleAt(list, place.current.row).finally(() => place.current.restoring--);
+  }, [frame.width, held]);
+  function notePlace({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { width, restoring } = place.current;
+    if (!restoring && Math.abs(nativeEvent.layoutMeasurement.width - width) <= 1)
+      place.current.row = list.current?.getFirstVisibleIndex() ?? 0;
+  }
 
   const seek = useRef(onSeek);
   useEffect(() => void (seek.current = onSeek));
@@ -150,7 +176,7 @@ export function TranscriptList(props: Props): ReactElement {
         ref={area}
         role="region"
         aria-label={text.transcript}
-        onLayout={({ nativeEvent: { layout } }) => setFrame(`${layout.width} ${layout.height}`)}
+        onLayout={({ nativeEvent: { layout } }) => setFrame(layout)}
         style={styles.fill}
       >
         <FlashList
@@ -158,6 +184,7 @@ export function TranscriptList(props: Props): ReactElement {
           data={lines}
           renderItem={renderItem}
           onLoad={() => setLoaded(true)}
+          onScroll={notePlace}
           onScrollBeginDrag={leave}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
