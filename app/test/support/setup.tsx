@@ -8,6 +8,12 @@ jest.mock('@react-native-async-storage/async-storage', () => require('./storage'
 jest.mock('expo-secure-store', () => require('./storage').secureStore);
 jest.mock('expo-file-system', () => require('./storage').fileSystem);
 jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-av', () => require('./av'));
+jest.mock('expo-screen-orientation', () => ({
+  OrientationLock: { LANDSCAPE: 'landscape' },
+  lockAsync: jest.fn(async () => {}),
+  unlockAsync: jest.fn(async () => {}),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
