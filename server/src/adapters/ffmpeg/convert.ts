@@ -127,7 +127,12 @@ export function encodePicture(
     ...['-maxrate', `${rung.maxKbps}k`, '-bufsize', `${rung.maxKbps * 2}k`],
     // Version 5 takes these from here, and later ones from the frames.
     ...['-colorspace', matrix, '-color_primaries', primaries, '-color_trc', 'bt709', '-color_range', 'tv'],
-    ...['-x264-params', `keyint=infinite:scenecut=0${draft ? '' : ':aq-mode=2'}`, ...timing, ...pictureFile(rung.file)],
+    ...[
+      '-x264-params',
+      `keyint=infinite:scenecut=0${draft ? '' : ':aq-mode=2'}`,
+      ...timing,
+      ...pictureFile(rung.file),
+    ],
   ]);
   // A recording of a window changes size as the window does. Filters that began afresh would lose their place.
   const input = ['-reinit_filter:v', '0', ...(draft ? ['-skip_loop_filter:v', 'all'] : [])];
