@@ -26,6 +26,7 @@ test('a lecture works by keyboard, keeps subtitles in full screen, and resumes o
   await page.keyboard.press('f');
   await expect.poll(() => page.evaluate(() => !!document.fullscreenElement)).toBe(true);
   await expect(overlayOf(page)).toHaveText('Always here');
+  await expect(overlayOf(page)).toHaveCSS('font-size', '14px');
   await page.keyboard.press('f');
   await setSpeed(page, 0.5);
   await setPlaying(page, true);

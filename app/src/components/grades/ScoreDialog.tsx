@@ -4,7 +4,7 @@ import { commonText } from '../../constants/common';
 import { gradeText as text } from '../../constants/grades';
 import { messageOf } from '../../lib/errors';
 import { Button, Input } from '../ui';
-import { FormDialog } from './FormDialog';
+import { FormDialog } from '../FormDialog';
 
 interface Props {
   /** Names what is being scored. When it changes, the field starts afresh. */

@@ -32,6 +32,7 @@ interface Props {
 /** The current cues, over the picture. It fills its parent and takes no touches. */
 export function SubtitleOverlay({ subtitles, clock, bottom = 0 }: Props): ReactElement {
   const { visible, choices } = subtitles;
+  // That of the picture, which an upright phone's full screen is far taller than.
   const [height, setHeight] = useState(0);
   const lines = useShown(visible ? subtitles.lines : undefined, clock);
   const originals = useShown(visible ? subtitles.originals : undefined, clock);
@@ -52,7 +53,7 @@ export function SubtitleOverlay({ subtitles, clock, bottom = 0 }: Props): ReactE
   );
   return (
     <View
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent: { layout } }) => setHeight(Math.min(layout.height, (layout.width * 9) / 16))}
       style={[styles.overlay, { paddingBottom: Math.max(bottom, height / 25) }]}
     >
       {lines.map((line) => draw(line, 1))}

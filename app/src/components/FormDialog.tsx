@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { commonText } from '../../constants/common';
-import { gradeText } from '../../constants/grades';
-import { Button, Dialog, Notice } from '../ui';
+import { commonText } from '../constants/common';
+import { gradeText } from '../constants/grades';
+import { Button, Dialog, Notice } from './ui';
 
 interface Props {
   title: string;
