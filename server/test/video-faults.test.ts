@@ -9,7 +9,8 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { setUpInstitution } from './support/client';
 import { fetchStream, ladderIsDone, stageOf } from './support/playback';
 import { spawnServer } from './support/process';
-import { emptySettings, testServer } from './support/server';
+import { testServer } from './support/server';
+import { emptySettings } from './support/settings';
 import { storedKeys } from './support/storage';
 import { addReadyVideo, cachedFile, ffmpeg, waitForVideo } from './support/videos';
 

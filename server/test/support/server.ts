@@ -6,8 +6,6 @@ import { startServer } from '../../src/server';
 import { Client, setUpInstitution } from './client';
 import { emptySettings } from './settings';
 
-export { emptySettings };
-
 /** A real server in this process, on a free port, with an institution and its admin unless `empty`. */
 export async function testServer({ env = {}, parts = {} as Partial<Context>, empty = false } = {}) {
   const settings = await emptySettings();
