@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Feedback } from '../components/ui/Feedback';
 import { useIsSignedIn } from '../contexts/session';
 import { useMarkSeen } from '../hooks/notifications';
-import { NotificationBanner } from '../screens/NotificationBanner';
+import { NotificationBanner } from '../screens/parts/NotificationBanner';
 
 /** Where a banner would only repeat the screen, or a stray tap on it would cost quiz time. */
 const undisturbed = ['Notifications', 'QuizTaking'];

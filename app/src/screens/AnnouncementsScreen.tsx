@@ -3,7 +3,7 @@ import { Button, Inline, Screen } from '../components/ui';
 import { boardText as text } from '../constants/discussion';
 import { useCourse } from '../hooks/courses';
 import type { ScreenProps } from '../navigation/routes';
-import { ThreadList } from './ThreadList';
+import { ThreadList } from './parts/ThreadList';
 
 export function AnnouncementsScreen({ route, navigation }: ScreenProps<'Announcements'>): ReactElement {
   const { courseId } = route.params;

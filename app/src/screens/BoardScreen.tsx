@@ -5,7 +5,7 @@ import { boardText as text } from '../constants/discussion';
 import { mayPost } from '../hooks/board';
 import { useCourse } from '../hooks/courses';
 import type { TabProps } from '../navigation/routes';
-import { ThreadList } from './ThreadList';
+import { ThreadList } from './parts/ThreadList';
 
 export function BoardScreen({ courseId }: TabProps): ReactElement {
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { Badge, Dialog, IconButton, Inline, QueryView, Screen, Text } from '../c
 import { categoryNames, courseText as text } from '../constants/courses';
 import { useSession } from '../contexts/session';
 import { useCourse } from '../hooks/courses';
-import { Announcements } from './Announcements';
+import { LatestAnnouncements } from './parts/LatestAnnouncements';
 
 interface Props {
   courseId: string;
@@ -60,7 +60,7 @@ export function CourseHomeScreen({ courseId, children }: Props): ReactElement {
       <QueryView query={query}>
         {(course) => (
           <>
-            <Announcements courseId={courseId} />
+            <LatestAnnouncements courseId={courseId} />
             {children(course)}
           </>
         )}

@@ -5,7 +5,7 @@ import { quizText } from '../constants/quizzes';
 import { useCourse } from '../hooks/courses';
 import { useMyGrades } from '../hooks/grades';
 import type { TabProps } from '../navigation/routes';
-import { Gradebook } from './Gradebook';
+import { Gradebook } from './parts/Gradebook';
 
 function MyGrades({ courseId }: TabProps): ReactElement {
   const grades = useMyGrades(courseId);

@@ -10,7 +10,7 @@ import { useCourse } from '../hooks/courses';
 import { useDebounced } from '../hooks/forms';
 import { useSetEnrolment } from '../hooks/members';
 import type { ScreenProps } from '../navigation/routes';
-import { InviteDialog } from './InviteDialog';
+import { InviteDialog } from './parts/InviteDialog';
 
 type Filter = 'everyone' | 'enrolled' | UserRole;
 

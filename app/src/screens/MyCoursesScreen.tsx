@@ -9,7 +9,7 @@ import { useCourses } from '../hooks/courses';
 import { useUnreadCount } from '../hooks/notifications';
 import type { ScreenProps } from '../navigation/routes';
 import { forgetCoursesBut } from '../services/liveUpdates';
-import { UnsentNotice } from './UnsentScreen';
+import { UnsentNotice } from './parts/UnsentNotice';
 
 export function MyCoursesScreen({ navigation }: ScreenProps<'MyCourses'>): ReactElement {
   const { user } = useSession();

@@ -11,7 +11,7 @@ import { deleteNote, useNote } from '../hooks/notes';
 import { draftActions, report } from '../hooks/outbox';
 import { confirm } from '../lib/feedback';
 import type { ScreenProps } from '../navigation/routes';
-import { PlayFromNote } from './PlayFromNote';
+import { PlayFromNote } from './parts/PlayFromNote';
 
 export function NoteScreen({ route, navigation }: ScreenProps<'Note'>): ReactElement {
   const { courseId, noteId } = route.params;

@@ -7,7 +7,7 @@ import { noteText as text } from '../constants/discussion';
 import { useCourse } from '../hooks/courses';
 import { useNotes } from '../hooks/notes';
 import type { TabProps } from '../navigation/routes';
-import { PlayFromNote } from './PlayFromNote';
+import { PlayFromNote } from './parts/PlayFromNote';
 
 const scopes = noteScope.options.map((value) => ({ value, label: text.scopes[value] }));
 

@@ -2,12 +2,12 @@ import type { Notification } from '@vlm/contract/notifications';
 import { type ReactElement, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { NotificationRow } from '../components/NotificationRow';
-import { IconButton } from '../components/ui';
-import { notificationText as text } from '../constants/notifications';
-import { useOpenNotification } from '../hooks/notifications';
-import { shadows, sizes, space } from '../lib/tokens';
-import { pushChannel } from '../services/push';
+import { NotificationRow } from '../../components/NotificationRow';
+import { IconButton } from '../../components/ui';
+import { notificationText as text } from '../../constants/notifications';
+import { useOpenNotification } from '../../hooks/notifications';
+import { shadows, sizes, space } from '../../lib/tokens';
+import { pushChannel } from '../../services/push';
 
 const SHOWN_MS = 6000;
 

@@ -1,12 +1,12 @@
 import { type GradeItem, gradeItemFields, gradeRoutes } from '@vlm/contract/grades';
 import type { ReactElement } from 'react';
-import { FormDialog } from '../components/FormDialog';
-import { Button, Field } from '../components/ui';
-import { commonText } from '../constants/common';
-import { gradeText as text } from '../constants/grades';
-import { useRouteMutation } from '../hooks/api';
-import { useSchemaForm } from '../hooks/forms';
-import { gradeReads } from '../hooks/grades';
+import { FormDialog } from '../../components/FormDialog';
+import { Button, Field } from '../../components/ui';
+import { commonText } from '../../constants/common';
+import { gradeText as text } from '../../constants/grades';
+import { useRouteMutation } from '../../hooks/api';
+import { useSchemaForm } from '../../hooks/forms';
+import { gradeReads } from '../../hooks/grades';
 
 interface Props {
   courseId: string;

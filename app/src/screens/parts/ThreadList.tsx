@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
-import { Refusal } from '../components/discussion/Delivery';
-import { ThreadCard } from '../components/discussion/ThreadCard';
-import { List, Stack } from '../components/ui';
-import { useThreads } from '../hooks/board';
-import { draftActions } from '../hooks/outbox';
+import { Refusal } from '../../components/discussion/Delivery';
+import { ThreadCard } from '../../components/discussion/ThreadCard';
+import { List, Stack } from '../../components/ui';
+import { useThreads } from '../../hooks/board';
+import { draftActions } from '../../hooks/outbox';
 
 interface Props extends Pick<ComponentProps<typeof List>, 'header' | 'empty'> {
   courseId: string;

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Note } from '@vlm/contract/notes';
 import type { ReactElement } from 'react';
-import { Button } from '../components/ui';
-import { noteText as text } from '../constants/discussion';
-import { formatClock } from '../lib/format';
+import { Button } from '../../components/ui';
+import { noteText as text } from '../../constants/discussion';
+import { formatClock } from '../../lib/format';
 
 /** A note's timestamp, which plays its video from there. */
 export function PlayFromNote({ note: { videoId, atSec } }: { note: Note }): ReactElement | null {

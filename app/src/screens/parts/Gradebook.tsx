@@ -4,8 +4,8 @@ import { gradeRoutes, type ListedGradeItem, type RosterRow } from '@vlm/contract
 import { limits } from '@vlm/contract/limits';
 import { type ReactElement, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { columnsFitting, GridHead, GridRow } from '../components/grades/GradeGrid';
-import { ScoreDialog } from '../components/grades/ScoreDialog';
+import { columnsFitting, GridHead, GridRow } from '../../components/grades/GradeGrid';
+import { ScoreDialog } from '../../components/grades/ScoreDialog';
 import {
   Button,
   Column,
@@ -17,14 +17,14 @@ import {
   QueryView,
   SearchBox,
   Text,
-} from '../components/ui';
-import { commonText } from '../constants/common';
-import { gradeText as text } from '../constants/grades';
-import { useRouteMutation } from '../hooks/api';
-import { useDebounced } from '../hooks/forms';
-import { gradeReads, showGrade, useGradeExport, useGradeItems, useRoster } from '../hooks/grades';
-import { confirm } from '../lib/feedback';
-import { sizes, space } from '../lib/tokens';
+} from '../../components/ui';
+import { commonText } from '../../constants/common';
+import { gradeText as text } from '../../constants/grades';
+import { useRouteMutation } from '../../hooks/api';
+import { useDebounced } from '../../hooks/forms';
+import { gradeReads, showGrade, useGradeExport, useGradeItems, useRoster } from '../../hooks/grades';
+import { confirm } from '../../lib/feedback';
+import { sizes, space } from '../../lib/tokens';
 import { GradeItemDialog } from './GradeItemDialog';
 
 interface Cell {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, Column, Icon, Text, Touchable } from '../components/ui';
-import { boardText as text } from '../constants/discussion';
-import { useThreads } from '../hooks/board';
-import { useCourse } from '../hooks/courses';
-import { colors, sizes, space } from '../lib/tokens';
-import type { TabProps } from '../navigation/routes';
-import { UnsentNotice } from './UnsentScreen';
+import { Button, Column, Icon, Text, Touchable } from '../../components/ui';
+import { boardText as text } from '../../constants/discussion';
+import { useThreads } from '../../hooks/board';
+import { useCourse } from '../../hooks/courses';
+import { colors, sizes, space } from '../../lib/tokens';
+import type { TabProps } from '../../navigation/routes';
+import { UnsentNotice } from './UnsentNotice';
 
 /** Below this height, a second line would take too much from the tab beneath. */
 const TALL_WINDOW = 700;
@@ -65,7 +65,7 @@ function Latest({ courseId }: TabProps): ReactElement | null {
 }
 
 /** The top of Course Home. */
-export function Announcements({ courseId }: TabProps): ReactElement {
+export function LatestAnnouncements({ courseId }: TabProps): ReactElement {
   return (
     <>
       <Latest courseId={courseId} />

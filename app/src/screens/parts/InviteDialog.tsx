@@ -1,13 +1,13 @@
 import { invitation, memberRoutes } from '@vlm/contract/members';
 import type { ReactElement } from 'react';
-import { fields } from '../components/fields';
-import { InviteLink } from '../components/members/InviteLink';
-import { RoleChoice } from '../components/members/RoleChoice';
-import { Button, Dialog, Field, Notice } from '../components/ui';
-import { memberText as text } from '../constants/members';
-import { useRouteMutation } from '../hooks/api';
-import { useSchemaForm } from '../hooks/forms';
-import { memberQueries } from '../hooks/members';
+import { fields } from '../../components/fields';
+import { InviteLink } from '../../components/members/InviteLink';
+import { RoleChoice } from '../../components/members/RoleChoice';
+import { Button, Dialog, Field, Notice } from '../../components/ui';
+import { memberText as text } from '../../constants/members';
+import { useRouteMutation } from '../../hooks/api';
+import { useSchemaForm } from '../../hooks/forms';
+import { memberQueries } from '../../hooks/members';
 
 /** Invites one person, into a course if one is given, and then shows their link. */
 export function InviteDialog({ courseId, onClose }: { courseId?: string; onClose(): void }): ReactElement {
