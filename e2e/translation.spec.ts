@@ -77,7 +77,7 @@ test('the choice shows beside the original, carries on, is searched, and ends wh
   await expect(overlayOf(page)).toHaveText(['[fr] Roots take up water.', 'Roots take up water.']);
   await button(page, 'Back').click();
   await field(page, 'Search what is said in the videos').fill('[fr] roots');
-  await page.getByRole('button', { name: '[fr] Roots take up water.' }).click();
+  await page.getByRole('button', { name: '[fr] Roots take up water. French · Machine-translated' }).click();
   await expect(overlayOf(page)).toHaveCount(2);
 
   await changeSettings(room.instructor, room.course.id, { translationEnabled: false });

@@ -3,7 +3,7 @@ import { subtitleRoutes } from '@vlm/contract/subtitles';
 import { useState } from 'react';
 import { SearchBox } from '../src/components/ui';
 import { preferences } from '../src/lib/preferences';
-import { SearchResults } from '../src/screens/SearchResults';
+import { SearchResults } from '../src/screens/parts/SearchResults';
 import { aCourse, renderScreen, server, setOnline } from './support/render';
 import { press } from './support/subtitles';
 

@@ -27,6 +27,7 @@ export const searchHit = z.object({
   startMs: z.int(),
   text: z.string(),
   lang: z.string(),
+  origin: track.shape.origin,
   /** The parts of `text` that matched, each a start and an end in UTF-16 units. */
   matches: z.array(z.tuple([z.int(), z.int()])),
 });

@@ -168,6 +168,7 @@ describe('search', () => {
         startMs: 0,
         text: 'Über die Straße,',
         lang: 'en',
+        origin: 'person',
         matches: [[9, 15]],
       },
     ]);

@@ -7,6 +7,7 @@ export const subtitleText = {
   off: 'Off',
   original: 'Original',
   machine: 'Machine-translated',
+  machineIn: (name: string): string => `${name} · Machine-translated`,
   translate: 'Translate…',
   translateInto: 'Translate into',
   searchLanguages: 'Search languages',

@@ -18,6 +18,7 @@ import {
 } from '../lib/playback';
 import { createPlaybackClock } from '../lib/playbackClock';
 import { preferences } from '../lib/preferences';
+import { settleProgress, stoppedAtSec } from '../services/watchProgress';
 import { usePreferences } from './preferences';
 import { useSavedProgress } from './videos';
 
@@ -47,6 +48,8 @@ function useAwake(awake: boolean, tag: string): void {
   }, [awake, tag]);
 }
 
+const startOf = (video: VideoDetail): number => resumeMs(stoppedAtSec(video), video.durationSec);
+
 /** Plays a ready video from `atMs`, or else from where the viewer stopped. */
 export function usePlayback(video: VideoDetail, query: UseQueryResult<VideoDetail>, atMs?: number): Playback {
   const durationMs = video.durationSec * 1000;
@@ -54,7 +57,7 @@ export function usePlayback(video: VideoDetail, query: UseQueryResult<VideoDetai
   const online = useOnline();
   const focused = useIsFocused();
   const surface = useRef<SurfaceHandle>(null);
-  const [clock] = useState(() => createPlaybackClock(Math.min(atMs ?? resumeMs(video), durationMs)));
+  const [clock] = useState(() => createPlaybackClock(Math.min(atMs ?? startOf(video), durationMs)));
   const [source, setSource] = useState<Source>();
   const [playing, setPlaying] = useState(true);
   const [advancing, setAdvancing] = useState(false);
@@ -76,13 +79,16 @@ export function usePlayback(video: VideoDetail, query: UseQueryResult<VideoDetai
   );
 
   // A saved copy of the video may hold an expired link, and a position that another device has since passed.
-  const fresh = query.isFetchedAfterMount;
+  const [fresh, setFresh] = useState(false);
+  if (!fresh && query.isFetchedAfterMount && !query.isError) setFresh(true);
   useEffect(() => {
     if (!fresh) return;
-    if (!live.current.placed) clock.report({ positionMs: resumeMs(live.current.video), rate: 0 });
-    live.current.placed = true;
-    load();
-  }, [fresh, quality, clock, load]);
+    settleProgress(live.current.video);
+    if (!live.current.placed) clock.report({ positionMs: startOf(live.current.video), rate: 0 });
+  }, [fresh, clock]);
+  useEffect(() => {
+    if (fresh) load();
+  }, [fresh, quality, load]);
 
   // A phone's player cannot change links as it goes, so it takes a newer one during a pause.
   const link = serverUrl(video.playbackUrl ?? '');
@@ -91,7 +97,7 @@ export function usePlayback(video: VideoDetail, query: UseQueryResult<VideoDetai
     if (outdated && !playing) load();
   }, [outdated, playing, load]);
 
-  const failed = !!fault && fault.count > MOST_FAULTS;
+  const failed = fresh ? !!fault && fault.count > MOST_FAULTS : query.isError && !query.isFetching;
   const { refetch } = query;
   useEffect(() => {
     if (!fault || failed || !online) return;
@@ -128,6 +134,7 @@ export function usePlayback(video: VideoDetail, query: UseQueryResult<VideoDetai
     (to: number) => {
       const positionMs = Math.round(Math.min(Math.max(0, to), durationMs));
       live.current.placed = true;
+      setStarted(true);
       setEnded(false);
       clock.seek(positionMs);
       surface.current?.seek(positionMs);
@@ -172,7 +179,8 @@ export function usePlayback(video: VideoDetail, query: UseQueryResult<VideoDetai
 
   const volume = sound.muted ? 0 : sound.level;
   return {
-    ...{ clock, durationMs, playing, started, ended, speed, volume, seek, retry },
+    ...{ clock, durationMs, playing, started, ended, speed, volume, seek },
+    retry: fresh ? retry : () => void refetch(),
     trouble: trouble(),
     bufferedMs: () => live.current.bufferedMs,
     setPlaying: play,

@@ -5,16 +5,9 @@ import { translationRoutes } from '@vlm/contract/translations';
 import type { VideoDetail } from '@vlm/contract/videos';
 import { getLocales } from 'expo-localization';
 import { useMemo } from 'react';
-import { subtitleText } from '../constants/subtitles';
 import type { PlaybackClock } from '../lib/playbackClock';
 import { preferences } from '../lib/preferences';
-import {
-  languageName,
-  likeliestFirst,
-  type SubtitleChoices,
-  type Subtitles,
-  trackFor,
-} from '../lib/subtitles';
+import { likeliestFirst, type SubtitleChoices, type Subtitles, trackFor } from '../lib/subtitles';
 import type { Line } from '../lib/timeline';
 import { loadCues } from '../services/transcripts';
 import { useRouteQuery } from './api';
@@ -103,7 +96,6 @@ export function useSubtitles(
   return {
     available: !!source,
     visible: choices.visible,
-    label: source && choices.visible ? languageName(lang) : subtitleText.off,
     tracks,
     sourceLang,
     lang,

@@ -29,22 +29,23 @@ const SAVE_EVERY_MS = 10_000;
 /** Tells the server where the viewer is: regularly, on a pause, and on leaving the screen or the app. */
 export function useSavedProgress(id: string, clock: PlaybackClock, started: boolean, playing: boolean): void {
   useEffect(() => {
-    if (!started) return;
-    const seconds = (): number => Math.floor(clock.now() / 1000);
     // A player that stands still says nothing, so that it never undoes what was watched on another device.
-    let saved: number | undefined = playing ? undefined : seconds();
+    let moved = started && playing;
+    let saved: number | undefined;
     async function save(): Promise<void> {
-      const positionSec = seconds();
-      if (positionSec === saved) return;
+      const positionSec = Math.floor(clock.now() / 1000);
+      if (!moved || positionSec === saved) return;
       saved = positionSec;
       await saveProgress(id, positionSec);
     }
     const timer = setInterval(save, SAVE_EVERY_MS);
     const appState = AppState.addEventListener('change', save);
+    const stopSeeks = clock.onSeek(() => (moved = true));
     return () => {
       clearInterval(timer);
       appState.remove();
-      void save().then(() => refreshRoutes(videoRoutes.list));
+      stopSeeks();
+      if (moved) void save().then(() => refreshRoutes(videoRoutes.list));
     };
   }, [id, clock, started, playing]);
 }

@@ -49,7 +49,7 @@ export interface Playback {
   bufferedMs(): number;
   /** What the viewer wants, though data may be lacking. */
   playing: boolean;
-  /** The picture has moved at least once. */
+  /** The picture has moved at least once, by playing or by a seek. */
   started: boolean;
   ended: boolean;
   trouble: Trouble | undefined;
@@ -75,10 +75,8 @@ export function fixedQuality(
 }
 
 /** Where the viewer stopped, unless that was at the very end. */
-export function resumeMs({ watched, durationSec }: Pick<VideoDetail, 'watched' | 'durationSec'>): number {
-  const positionSec = watched?.positionSec ?? 0;
-  return durationSec - positionSec > Math.min(10, durationSec / 20) ? positionSec * 1000 : 0;
-}
+export const resumeMs = (positionSec: number, durationSec: number): number =>
+  durationSec - positionSec > Math.min(10, durationSec / 20) ? positionSec * 1000 : 0;
 
 const folderOf = (url: string): string => url.slice(0, url.lastIndexOf('/') + 1);
 

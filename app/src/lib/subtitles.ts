@@ -24,8 +24,6 @@ interface Loading {
 export interface Subtitles {
   available: boolean;
   visible: boolean;
-  /** "Off", or the language's name. */
-  label: string;
   tracks: Track[];
   sourceLang: string;
   /** The language asked for. `lines` are in the original for as long as, and wherever, it is not there. */

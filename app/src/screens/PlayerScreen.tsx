@@ -6,7 +6,7 @@ import { useCourse } from '../hooks/courses';
 import { useFullScreen } from '../hooks/playerFrame';
 import { useVideo } from '../hooks/videos';
 import type { ScreenProps } from '../navigation/routes';
-import { Watching } from './Watching';
+import { Watching } from './parts/Watching';
 
 export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): ReactElement {
   const { videoId, atMs } = route.params;

@@ -12,7 +12,7 @@ import { pairFiles } from '../lib/pairing';
 import type { PickedFile } from '../lib/pickFiles';
 import type { ScreenProps } from '../navigation/routes';
 import { forgetUploads, retryUpload, startUploads } from '../services/uploader';
-import { UploadedLecture } from './UploadedLecture';
+import { UploadedLecture } from './parts/UploadedLecture';
 
 function Uploads({ course }: { course: Course }): ReactElement {
   const online = useOnline();

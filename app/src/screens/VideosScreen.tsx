@@ -14,8 +14,8 @@ import { useVideos } from '../hooks/videos';
 import { confirm } from '../lib/feedback';
 import { space } from '../lib/tokens';
 import type { TabProps } from '../navigation/routes';
-import { SearchResults } from './SearchResults';
-import { VideoDialog } from './VideoDialog';
+import { SearchResults } from './parts/SearchResults';
+import { VideoDialog } from './parts/VideoDialog';
 
 const refresh = [videoRoutes.list];
 

@@ -8,6 +8,7 @@ import { Button, Icon, IconButton, Inline, Text } from '../ui';
 
 interface Props {
   playback: Playback;
+  hasPicture: boolean;
   nextTitle: string | undefined;
   onNext: (() => void) | undefined;
   /** Given where a lower quality is to be had. */
@@ -29,7 +30,7 @@ const say = (words: string): ReactElement => (
 );
 
 /** What lies over the picture while it does not move: why not, and what to do about it. */
-export function Curtain({ playback, nextTitle, onNext, onSaver }: Props): ReactElement | null {
+export function Curtain({ playback, hasPicture, nextTitle, onNext, onSaver }: Props): ReactElement | null {
   const { trouble, ended, playing, started, setPlaying } = playback;
   const spinner = <ActivityIndicator aria-label={text.loading} size="large" color={colors.onDark} />;
 
@@ -87,7 +88,13 @@ export function Curtain({ playback, nextTitle, onNext, onSaver }: Props): ReactE
         </Inline>
       </Panel>
     );
-  if (playing || started) return null;
+  if (playing || started)
+    return hasPicture ? null : (
+      <View style={[styles.cover, styles.sound]}>
+        <Icon name="headset-outline" size={40} color="primaryLight" />
+        {say(text.soundOnly)}
+      </View>
+    );
   return (
     <View style={styles.cover}>
       <IconButton
@@ -111,6 +118,7 @@ const styles = StyleSheet.create({
     padding: space.md,
     pointerEvents: 'box-none',
   },
+  sound: { paddingBottom: space.xxl, pointerEvents: 'none' },
   dim: { backgroundColor: colors.videoBar },
   disc: {
     width: 64,

@@ -4,10 +4,10 @@ import { AccessibilityInfo, Image, Platform, type PointerEvent, StyleSheet, View
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { playerText as text } from '../../constants/player';
 import { serverUrl } from '../../lib/server';
-import type { Subtitles } from '../../lib/subtitles';
+import { languageName, type Subtitles } from '../../lib/subtitles';
 import { colors, radius, shadows, sizes, space } from '../../lib/tokens';
 import { SubtitleOverlay, TranslationStatus } from '../subtitles';
-import { Icon, Text } from '../ui';
+import { Text } from '../ui';
 import { Controls, controlsHeight, type ControlsProps } from './Controls';
 import { Curtain } from './Curtain';
 import { VideoSurface } from './VideoSurface';
@@ -95,14 +95,6 @@ export function Stage({ video, subtitles, folded, onSaver, ...controls }: Props)
             style={styles.cover}
           />
         )}
-        {!hasPicture && (
-          <View style={[styles.cover, styles.sound]}>
-            <Icon name="headset-outline" size={40} color="primaryLight" />
-            <Text variant="label" color="onDark">
-              {text.soundOnly}
-            </Text>
-          </View>
-        )}
         <View
           testID="picture"
           onStartShouldSetResponder={() => true}
@@ -114,7 +106,7 @@ export function Stage({ video, subtitles, folded, onSaver, ...controls }: Props)
           clock={clock}
           bottom={fullScreen && !idle ? controlsHeight + insets.bottom + space.sm : 0}
         />
-        <Curtain playback={playback} nextTitle={video.next?.title} onNext={onNext} onSaver={onSaver} />
+        <Curtain {...{ playback, hasPicture, onNext, onSaver }} nextTitle={video.next?.title} />
       </View>
       {fullScreen && (
         <View style={[styles.top, sides, { paddingTop: insets.top }]}>
@@ -148,7 +140,7 @@ export function Stage({ video, subtitles, folded, onSaver, ...controls }: Props)
         <Controls
           {...controls}
           hasPicture={hasPicture}
-          subtitleLabel={subtitles.visible ? subtitles.label : undefined}
+          subtitleLabel={subtitles.available && subtitles.visible ? languageName(subtitles.lang) : undefined}
           onDrag={setDragging}
         />
       </View>
@@ -168,7 +160,6 @@ const styles = StyleSheet.create({
   picture: { width: '100%', aspectRatio: 16 / 9, overflow: 'hidden', backgroundColor: colors.video },
   folded: { aspectRatio: 1000 },
   cover: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.video },
-  sound: { alignItems: 'center', justifyContent: 'center', gap: space.sm, paddingBottom: space.xl },
   noCursor: Platform.OS === 'web' ? ({ cursor: 'none' } as object) : {},
   top: {
     position: 'absolute',

@@ -83,7 +83,7 @@ function Searchable({ subtitles, lines, clock, onSeek }: Props & { lines: Line[]
         </Inline>
         <TranslationStatus subtitles={subtitles} />
         {subtitles.machine && (
-          <Badge icon="language" tone="info" label={`${languageName(subtitles.lang)} · ${text.machine}`} />
+          <Badge icon="language" tone="info" label={text.machineIn(languageName(subtitles.lang))} />
         )}
       </Stack>
       <TranscriptList {...{ lines, finds, originalFinds, found, clock, onSeek }} originals={pairs?.byRow} />

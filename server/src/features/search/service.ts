@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { type Context, perServer } from '../../context';
 import { invalid } from '../../errors';
 import { type Caller, requireCourse } from '../access';
-import { readText, type SearchedTrack, searchedTracks } from '../subtitles/service';
+import { originOf, readText, type SearchedTrack, searchedTracks } from '../subtitles/service';
 import { mayContain, type Sieve, sieveOf } from './sieve';
 
 const MB = 2 ** 20;
@@ -42,7 +42,7 @@ async function searchTrack(
   const cues = await caches.cues.forceFetch(track.revision);
   return found
     .flatMap((index) => cues[index] ?? [])
-    .map((cue) => ({ ...track, ...cue, matches: matchesIn(haystack, needle, cue) }));
+    .map((cue) => ({ ...track, ...cue, origin: originOf(track), matches: matchesIn(haystack, needle, cue) }));
 }
 
 export async function searchCourse(

@@ -24,13 +24,13 @@ const visible = (db: Db) =>
 export const visibleTracks = (db: Db, videoId: string): Promise<TrackHead[]> =>
   visible(db).select(head).where('videos.id', '=', videoId).orderBy('lang').execute();
 
-export interface SearchedTrack extends Pick<TrackRow, 'revision' | 'videoId' | 'lang'> {
+export interface SearchedTrack extends Pick<TrackRow, 'revision' | 'videoId' | 'lang' | 'origin'> {
   videoTitle: string;
 }
 
 export const searchedTracks = (db: Db, courseId: string, lang = ''): Promise<SearchedTrack[]> =>
   visible(db)
-    .select(['revision', 'videoId', 'lang', 'videos.title as videoTitle'])
+    .select(['revision', 'videoId', 'lang', 'tracks.origin', 'videos.title as videoTitle'])
     .where('videos.courseId', '=', courseId)
     .where('videos.state', '=', 'ready')
     .where((eb) => eb.or([eb('lang', '=', eb.ref('sourceLang')), eb('lang', '=', lang)]))

@@ -14,6 +14,10 @@ import { writeSubtitles } from './write';
 
 export { readText, type SearchedTrack, searchedTracks } from './queries';
 
+/** Readers are told only whether a person or the machine wrote a track. */
+export const originOf = ({ origin }: Pick<TrackRow, 'origin'>): Track['origin'] =>
+  origin === 'machine' ? 'machine' : 'person';
+
 export const findTrack = (
   { db }: Context,
   videoId: string,
@@ -29,7 +33,7 @@ export const tracksOf = async ({ db }: Context, videoId: string): Promise<Track[
   (await queries.visibleTracks(db, videoId)).map((row) => ({
     ...row,
     ...describeLanguage(row.lang),
-    origin: row.origin === 'machine' ? 'machine' : 'person',
+    origin: originOf(row),
   }));
 
 export const subtitledAmong = async ({ db }: Context, videoIds: string[]): Promise<Set<string>> =>

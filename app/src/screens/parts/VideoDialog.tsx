@@ -1,12 +1,12 @@
 import { type Video, videoRoutes, videoTitle } from '@vlm/contract/videos';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { FormDialog } from '../components/FormDialog';
-import { Button, Field } from '../components/ui';
-import { commonText } from '../constants/common';
-import { videoText as text } from '../constants/player';
-import { useRouteMutation } from '../hooks/api';
-import { useSchemaForm } from '../hooks/forms';
+import { FormDialog } from '../../components/FormDialog';
+import { Button, Field } from '../../components/ui';
+import { commonText } from '../../constants/common';
+import { videoText as text } from '../../constants/player';
+import { useRouteMutation } from '../../hooks/api';
+import { useSchemaForm } from '../../hooks/forms';
 
 const schema = z.object({
   title: videoTitle,

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { videoRoutes } from '@vlm/contract/videos';
 import type { ReactElement } from 'react';
-import { Button, Notice, ProgressBar, Stack, Text } from '../components/ui';
-import { commonText } from '../constants/common';
-import { uploadText as text } from '../constants/uploads';
-import { useRouteMutation, useRouteQuery } from '../hooks/api';
-import { formatClock } from '../lib/format';
-import type { UploadTask } from '../services/uploader';
+import { Button, Notice, ProgressBar, Stack, Text } from '../../components/ui';
+import { commonText } from '../../constants/common';
+import { uploadText as text } from '../../constants/uploads';
+import { useRouteMutation, useRouteQuery } from '../../hooks/api';
+import { formatClock } from '../../lib/format';
+import type { UploadTask } from '../../services/uploader';
 
 function Processing({ task: { id, courseId } }: { task: UploadTask }): ReactElement {
   const navigation = useNavigation();

@@ -4,14 +4,15 @@ import { needleOf } from '@vlm/contract/search';
 import { type SearchHit, subtitleRoutes } from '@vlm/contract/subtitles';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { CueRow } from '../components/subtitles/CueRow';
-import { CueText } from '../components/subtitles/CueText';
-import { EmptyState, Icon, Inline, List, Notice, Text } from '../components/ui';
-import { subtitleText as text } from '../constants/subtitles';
-import { useRouteQuery } from '../hooks/api';
-import { useDebounced } from '../hooks/forms';
-import { usePreferences } from '../hooks/preferences';
-import { colors, space } from '../lib/tokens';
+import { CueRow } from '../../components/subtitles/CueRow';
+import { CueText } from '../../components/subtitles/CueText';
+import { EmptyState, Icon, Inline, List, Notice, Text } from '../../components/ui';
+import { subtitleText as text } from '../../constants/subtitles';
+import { useRouteQuery } from '../../hooks/api';
+import { useDebounced } from '../../hooks/forms';
+import { usePreferences } from '../../hooks/preferences';
+import { languageName } from '../../lib/subtitles';
+import { colors, space } from '../../lib/tokens';
 
 const TYPING_MS = 120;
 
@@ -58,6 +59,11 @@ export function SearchResults({ courseId, typed }: { courseId: string; typed: st
         style={styles.hit}
       >
         <CueText text={hit.text} lang={hit.lang} matches={hit.matches} />
+        {hit.origin === 'machine' && (
+          <Text variant="caption" color="subtle">
+            {text.machineIn(languageName(hit.lang))}
+          </Text>
+        )}
       </CueRow>
     </>
   );
