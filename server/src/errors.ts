@@ -21,6 +21,12 @@ export const forbidden = (message: string): Refusal => new Refusal(403, 'forbidd
 export const notFound = (): Refusal =>
   new Refusal(404, 'not_found', 'This is no longer here, or you do not have access to it.');
 
+/** A row that was there a moment ago, unless another request has deleted it since. */
+export function stillThere<Row>(row: Row | undefined): Row {
+  if (row === undefined) throw notFound();
+  return row;
+}
+
 export const conflict = (code: string, message: string, details?: Record<string, unknown>): Refusal =>
   new Refusal(409, code, message, details);
 

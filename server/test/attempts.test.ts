@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { HOUR, iso, MINUTE } from '../src/adapters/clock';
 import { transact } from '../src/context';
-import { findAttempt } from '../src/features/quizzes/attemptQueries';
+import { findAttempt } from '../src/features/quizzes/attempt-queries';
 import { endBatch } from '../src/features/quizzes/ending';
 import { answerQuiz, publishedQuiz, single, takeQuiz } from './support/quizzes';
 import { type TestServer, testServer } from './support/server';

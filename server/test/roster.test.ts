@@ -7,7 +7,7 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { Refusal } from '../src/errors';
-import { readRoster } from '../src/features/members/readRoster';
+import { readRoster } from '../src/features/members/read-roster';
 import { PASSWORD } from './support/client';
 import { type TestServer, testServer } from './support/server';
 

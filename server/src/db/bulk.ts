@@ -1,4 +1,5 @@
-import { type Kysely, PostgresAdapter, sql } from 'kysely';
+import { type Kysely, sql } from 'kysely';
+import { isPostgres } from './dialect';
 import type { Db } from './tables';
 
 export type Row = Record<string, string | number | null>;
@@ -6,19 +7,18 @@ export type Row = Record<string, string | number | null>;
 /** Any table, by its name. */
 const untyped = (db: Db): Kysely<Record<string, Row>> => db as unknown as Kysely<Record<string, Row>>;
 
-const isPostgres = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
-
 /** Few, as one row may hold a whole subtitle track. */
 const ROWS_A_FETCH = 100;
 const VALUES_AN_INSERT = 5000;
 const CHARACTERS_AN_INSERT = 4 * 2 ** 20;
 
-/** Every table that a migration made, in the order they were made. */
+/** Every table that a migration made, in the order they were made. SQLite's search index follows its table unasked. */
 export async function tableNames(db: Db): Promise<string[]> {
   const query = isPostgres(db)
     ? sql<{ name: string }>`select relname as name from pg_class
         where relkind = 'r' and relnamespace = current_schema()::regnamespace order by oid`
-    : sql<{ name: string }>`select name from sqlite_master where type = 'table' order by rowid`;
+    : sql<{ name: string }>`select name from sqlite_master 
+        where name in (select name from pragma_table_list where type = 'table') order by rowid`;
   return (await query.execute(db)).rows
     .map(({ name }) => name)
     .filter((name) => !/^(kysely|sqlite)_/.test(name));

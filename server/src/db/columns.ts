@@ -13,11 +13,3 @@ export const ownedBy =
   (table: string) =>
   (column: Column): Column =>
     column.notNull().references(`${table}.id`).onDelete('cascade');
-
-/** The value of a `sortName` column: Émile sorts beside Emma, and Course 2 before Course 10. */
-export const sortNameOf = (name: string): string =>
-  name
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/\d+/g, (digits) => digits.padStart(6, '0'));

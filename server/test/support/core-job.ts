@@ -87,7 +87,7 @@ export async function useEverything(admin: Client) {
       visibility: 'course',
     },
   });
-  await takeQuiz(student, await publishedQuiz(room), [['Chloroplasts']]);
+  await takeQuiz(student, await publishedQuiz(room), [['Chloroplasts'], [], [awkward]]);
   const fileId = await instructor.upload(course.id, 'file', 'syllabus.txt', Buffer.from(awkward));
   return { ...room, fileId };
 }

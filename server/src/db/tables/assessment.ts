@@ -42,6 +42,7 @@ export interface AttemptRow {
   state: Attempt['state'];
   /** Null until the attempt is graded. */
   scoreMilli: number | null;
+  sortName: string;
 }
 
 export interface AnswerRow {
@@ -52,6 +53,17 @@ export interface AnswerRow {
   revision: number;
   /** What the instructor gave a short answer. */
   markMilli: number | null;
+}
+
+/** The place of a submitted short answer in the lists for marking. A blank one has none. */
+export interface ShortAnswerRow {
+  attemptId: string;
+  questionId: string;
+  quizId: string;
+  marked: Flag;
+  /** The question's. */
+  position: number;
+  sortName: string;
 }
 
 export interface GradeItemRow {
@@ -76,6 +88,9 @@ export interface AssessmentTables {
   questions: QuestionRow;
   attempts: AttemptRow;
   answers: AnswerRow;
+  shortAnswers: ShortAnswerRow;
+  /** Who has a graded attempt at a quiz, so that they can be counted without their attempts. */
+  quizScorers: { quizId: string; userId: string };
   gradeItems: GradeItemRow;
   grades: GradeRow;
 }

@@ -10,7 +10,7 @@ export interface UserRow {
   /** Null once the account is deleted. The row stays, as the author of what the person wrote. */
   email: string | null;
   displayName: string;
-  /** The name folded to lower case, for ordering. */
+  /** The name as it is sorted and searched. `db/names.ts` makes it, and keeps its copies in other tables. */
   sortName: string;
   role: UserRole;
   /** Null until the invite is redeemed. */
@@ -38,6 +38,7 @@ export interface EnrolmentRow {
   state: 'active' | 'revoked';
   grantedBy: string;
   grantedAt: number;
+  sortName: string;
 }
 
 /** An event that people are told of. Each of them gets a row in `notifications`. */

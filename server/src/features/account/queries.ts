@@ -33,6 +33,6 @@ export async function someAdmins(db: Db, institutionId: string): Promise<string[
 }
 
 export async function deletePersonalRows(db: Db, userId: string): Promise<void> {
-  for (const table of ['codes', 'enrolments', 'notifications', 'watchProgress'] as const)
+  for (const table of ['codes', 'enrolments', 'grades', 'notifications', 'watchProgress'] as const)
     await db.deleteFrom(table).where('userId', '=', userId).execute();
 }

@@ -1,6 +1,6 @@
 import type { User, UserRole } from '@vlm/contract/auth';
 import { type Context, transact } from '../../context';
-import { sortNameOf } from '../../db/columns';
+import { copySortName, sortNameOf } from '../../db/names';
 import type { UserRow } from '../../db/tables/core';
 import { conflict, invalid, notFound } from '../../errors';
 import type { Caller } from '../access';
@@ -35,6 +35,7 @@ export function changeUser(
     const changes = { id: person.id, role, displayName, sortName: displayName && sortNameOf(displayName) };
     const row = await queries.updateUser(tx.db, person.id, changes);
     if (!row) throw notFound();
+    if (displayName) await copySortName(tx.db, row.id, row.sortName);
     tx.events.publish({ type: 'account', userId: person.id });
     return toUser(row);
   });

@@ -4,7 +4,7 @@ import type { Session, User } from '@vlm/contract/auth';
 import type { Invitation } from '@vlm/contract/members';
 import { MINUTE } from '../../adapters/clock';
 import { type Context, perServer, transact } from '../../context';
-import { sortNameOf } from '../../db/columns';
+import { sortNameOf } from '../../db/names';
 import type { UserRow } from '../../db/tables/core';
 import { conflict, forbidden, invalid, notFound, Refusal, unauthorized } from '../../errors';
 import type { Caller } from '../access';

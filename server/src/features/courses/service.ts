@@ -15,10 +15,11 @@ import { limits } from '@vlm/contract/limits';
 import { DAY, iso } from '../../adapters/clock';
 import { courseFolder } from '../../adapters/storage/storage';
 import { type Context, transact } from '../../context';
-import { type Flag, flag, sortNameOf } from '../../db/columns';
+import { type Flag, flag } from '../../db/columns';
+import { holdSortNames, sortNameOf } from '../../db/names';
 import { mapPage } from '../../db/paging';
 import type { CourseRow, EnrolmentRow, UserRow } from '../../db/tables/core';
-import { forbidden, invalid, notFound } from '../../errors';
+import { forbidden, invalid, notFound, stillThere } from '../../errors';
 import { type Caller, requireAdmin, requireCourse } from '../access';
 import { findUser } from '../auth/service';
 import { unreadByCourse } from '../notifications/service';
@@ -77,7 +78,7 @@ export async function getCourse(ctx: Context, caller: Caller, id: string): Promi
   return toCourse(course, role);
 }
 
-/** Enrols users whom the caller has already checked. At most 5,000 a call. */
+/** Enrols users whom the caller has already checked. At most 4,000 a call. */
 export async function enrol(
   ctx: Context,
   grantedBy: Caller,
@@ -85,11 +86,19 @@ export async function enrol(
   people: { userId: string; role: CourseRole }[],
 ): Promise<EnrolmentRow[]> {
   const grant = { courseId, state: 'active', grantedBy: grantedBy.id, grantedAt: ctx.clock.now() } as const;
-  const rows = people.map(({ userId, role }) => ({ ...grant, userId, role }));
-  if (rows.length === 0) return rows;
-  await queries.saveEnrolments(ctx.db, rows);
-  ctx.events.publish({ type: 'access', courseId, userId: rows.length === 1 ? rows[0]?.userId : undefined });
-  return rows;
+  if (people.length === 0) return [];
+  return transact(ctx, async (tx) => {
+    const names = await holdSortNames(
+      tx.db,
+      people.map(({ userId }) => userId),
+    );
+    const rows = people
+      .filter(({ userId }) => names.has(userId))
+      .map(({ userId, role }) => ({ ...grant, userId, role, sortName: names.get(userId)! }));
+    if (rows.length > 0) await queries.saveEnrolments(tx.db, rows);
+    tx.events.publish({ type: 'access', courseId, userId: rows.length === 1 ? rows[0]?.userId : undefined });
+    return rows;
+  });
 }
 
 export function createCourse(ctx: Context, caller: Caller, fields: CourseFields): Promise<Course> {
@@ -178,7 +187,7 @@ export async function grantEnrolment(
 ): Promise<Enrolment> {
   const user = await requireEnrollable(ctx, caller, courseId, person.userId);
   const [row] = await enrol(ctx, caller, courseId, [person]);
-  return toEnrolment(row!, user);
+  return toEnrolment(stillThere(row), user);
 }
 
 export async function revokeEnrolment(

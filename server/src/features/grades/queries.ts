@@ -1,9 +1,11 @@
 import type { Page, PageQuery } from '@vlm/contract/common';
-import { sql, type SqlBool } from 'kysely';
-import { sortNameOf } from '../../db/columns';
+import { sql } from 'kysely';
+import { widely } from '../../db/dialect';
+import { matchUsers } from '../../db/names';
 import { paginate } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import type { GradeItemRow, GradeRow } from '../../db/tables/assessment';
+import type { EnrolmentRow } from '../../db/tables/core';
 
 const itemOrder = ['gradeItems.createdAt', 'gradeItems.id'] as const;
 
@@ -13,7 +15,7 @@ const itemsOf = (db: Db, courseId: string) =>
 const studentsOf = (db: Db, courseId: string) =>
   db
     .selectFrom('enrolments')
-    .where('enrolments.courseId', '=', courseId)
+    .where(widely(db, 'enrolments.courseId', courseId))
     .where('enrolments.state', '=', 'active')
     .where('enrolments.role', '=', 'student');
 
@@ -44,13 +46,33 @@ export function findItem(db: Db, id: string): Promise<GradeItemRow | undefined> 
   return db.selectFrom('gradeItems').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export async function countBlanks(db: Db, { id, courseId }: GradeItemRow): Promise<number> {
-  const { count } = await studentsOf(db, courseId)
-    .innerJoin('gradeItems', (join) => join.on('gradeItems.id', '=', id))
-    .select(db.fn.countAll<number>().as('count'))
-    .where(scoreOf('enrolments.userId'), 'is', null)
-    .executeTakeFirstOrThrow();
-  return count;
+/**
+ * The students, less everyone with a score, plus those of them who are no longer students. Each of the large counts is
+ * one range of an index, where looking for every student's score would take ten times as long.
+ */
+export async function countBlanks(db: Db, { id, courseId, quizId }: GradeItemRow): Promise<number> {
+  const count = db.fn.countAll<number>().as('count');
+  const scorers = db.selectFrom('quizScorers').where('quizId', '=', quizId);
+  const byHandOnly = db
+    .selectFrom('grades')
+    .select(count)
+    .where('gradeItemId', '=', id)
+    .$if(quizId !== null, (entered) =>
+      entered.where(
+        sql<boolean>`not exists ${scorers.select('userId').where('userId', '=', sql.ref<string>('grades.userId'))}`,
+      ),
+    );
+  const scoredAs = (which: Partial<EnrolmentRow>) =>
+    db
+      .selectFrom('enrolments')
+      .innerJoin('gradeItems', (join) => join.on('gradeItems.id', '=', id))
+      .select(count)
+      .where('enrolments.courseId', '=', courseId)
+      .where((eb) => eb.and(which))
+      .where(scoreOf('enrolments.userId'), 'is not', null);
+  const blanks = sql<number>`${studentsOf(db, courseId).select(count)} - ${scorers.select(count)} - ${byHandOnly}
+    + ${scoredAs({ state: 'revoked' })} + ${scoredAs({ state: 'active', role: 'instructor' })}`;
+  return (await db.selectNoFrom(blanks.as('blanks')).executeTakeFirstOrThrow()).blanks;
 }
 
 /** The item, once no other transaction holds it, so that a score and a lowered maximum cannot pass each other. */
@@ -95,21 +117,16 @@ export async function highestEntered(db: Db, gradeItemId: string): Promise<numbe
 export const isStudent = async (db: Db, courseId: string, userId: string): Promise<boolean> =>
   (await studentsOf(db, courseId).select('userId').where('userId', '=', userId).execute()).length > 0;
 
-export function pageStudents(
+export async function pageStudents(
   db: Db,
   courseId: string,
-  { q, ...page }: PageQuery & { q?: string },
-): Promise<Page<{ id: string; displayName: string; email: string | null }>> {
-  let query = studentsOf(db, courseId)
+  { q = '', ...page }: PageQuery & { q?: string },
+): Promise<Page<{ userId: string; displayName: string; email: string | null }>> {
+  const query = studentsOf(db, courseId)
     .innerJoin('users', 'users.id', 'enrolments.userId')
-    .select(['users.id', 'displayName', 'sortName', 'email']);
-  const holds = (column: string, part: string) =>
-    sql<SqlBool>`${sql.ref(column)} like ${`%${part.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
-  for (const word of q?.match(/\S+/g) ?? [])
-    query = query.where((eb) =>
-      eb.or([holds('sortName', sortNameOf(word)), holds('email', word.toLowerCase())]),
-    );
-  return paginate(query, page, ['users.sortName', 'users.id']);
+    .select(['userId', 'enrolments.sortName', 'displayName', 'email'])
+    .where(await matchUsers(db, q));
+  return paginate(query, page, ['enrolments.sortName', 'enrolments.userId']);
 }
 
 /** Each of these users' scores in each of the course's items. */

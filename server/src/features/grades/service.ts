@@ -95,13 +95,13 @@ export async function listRoster(
 ): Promise<Page<RosterRow>> {
   await requireCourse(ctx, caller, courseId, { teach: true });
   const page = await queries.pageStudents(ctx.db, courseId, query);
-  const ids = page.items.map((student) => student.id);
+  const ids = page.items.map((student) => student.userId);
   const standing = await standingsOf(ctx, courseId, ids);
-  return mapPage(page, ({ id, displayName, email }) => ({
-    userId: id,
+  return mapPage(page, ({ userId, displayName, email }) => ({
+    userId,
     displayName,
     email: email ?? '',
-    ...standing(id),
+    ...standing(userId),
   }));
 }
 

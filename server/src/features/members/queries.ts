@@ -2,8 +2,8 @@ import type { UserRole } from '@vlm/contract/auth';
 import type { Page, PageQuery } from '@vlm/contract/common';
 import type { CourseRole } from '@vlm/contract/courses';
 import type { MemberCourse } from '@vlm/contract/members';
-import { type RawBuilder, sql, type SqlBool } from 'kysely';
-import { sortNameOf } from '../../db/columns';
+import { widely } from '../../db/dialect';
+import { matchCourses, matchUsers } from '../../db/names';
 import { paginate } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import type { CodeRow, UserRow } from '../../db/tables/core';
@@ -17,11 +17,6 @@ export interface MemberFilter {
   enrolled: boolean;
 }
 
-const wordsOf = (search: string): string[] => search.split(/[\s,]+/).filter(Boolean);
-
-const contains = (column: string, text: string): RawBuilder<SqlBool> =>
-  sql`${sql.ref(column)} like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
-
 const members = (db: Db, courseId = '') =>
   db
     .selectFrom('users')
@@ -29,7 +24,7 @@ const members = (db: Db, courseId = '') =>
     .leftJoin('enrolments', (join) =>
       join
         .onRef('enrolments.userId', '=', 'users.id')
-        .on('enrolments.courseId', '=', courseId)
+        .on(widely(db, 'enrolments.courseId', courseId))
         .on('enrolments.state', '=', 'active'),
     )
     .selectAll('users')
@@ -42,19 +37,18 @@ export const findMember = (db: Db, id: string): Promise<MemberRow | undefined> =
 export const membersByEmail = (db: Db, emails: string[], courseId?: string): Promise<MemberRow[]> =>
   members(db, courseId).where('users.email', 'in', emails).execute();
 
-export function pageMembers(
+export async function pageMembers(
   db: Db,
   institutionId: string,
-  { q, role, courseId, enrolled, ...page }: MemberFilter & PageQuery,
+  { q, role, courseId = '', enrolled, ...page }: MemberFilter & PageQuery,
 ): Promise<Page<MemberRow>> {
-  let query = members(db, courseId).where('users.institutionId', '=', institutionId);
-  if (role) query = query.where('users.role', '=', role);
-  if (enrolled) query = query.where('enrolments.role', 'is not', null);
-  for (const word of wordsOf(q))
-    query = query.where((eb) =>
-      eb.or([contains('users.sortName', sortNameOf(word)), contains('users.email', word.toLowerCase())]),
-    );
-  return paginate(query, page, ['users.sortName', 'users.id']);
+  const query = members(db, courseId)
+    .where(widely(db, 'users.institutionId', institutionId))
+    .where(await matchUsers(db, q))
+    .$if(role !== undefined, (all) => all.where('users.role', '=', role!));
+  if (!enrolled) return paginate(query, page, ['users.sortName', 'users.id']);
+  const inCourse = query.select('enrolments.userId').whereRef('enrolments.userId', '=', 'users.id');
+  return paginate(inCourse, page, ['enrolments.sortName', 'enrolments.userId']);
 }
 
 export function pageCourses(
@@ -62,7 +56,7 @@ export function pageCourses(
   user: UserRow,
   { q, enrolled, ...page }: Pick<MemberFilter, 'q' | 'enrolled'> & PageQuery,
 ): Promise<Page<MemberCourse>> {
-  let query = db
+  const query = db
     .selectFrom('courses')
     .leftJoin('enrolments', (join) =>
       join
@@ -71,10 +65,10 @@ export function pageCourses(
         .on('enrolments.state', '=', 'active'),
     )
     .select(['courses.id', 'courses.name', 'courses.sortName', 'enrolments.role'])
-    .where('courses.institutionId', '=', user.institutionId)
-    .where('courses.deletedAt', 'is', null);
-  if (enrolled) query = query.where('enrolments.role', 'is not', null);
-  for (const word of wordsOf(q)) query = query.where(contains('courses.sortName', sortNameOf(word)));
+    .where(widely(db, 'courses.institutionId', user.institutionId))
+    .where('courses.deletedAt', 'is', null)
+    .where(matchCourses(q))
+    .$if(enrolled, (all) => all.where('enrolments.userId', '=', user.id));
   return paginate(query, page, ['courses.sortName', 'courses.id']);
 }
 

@@ -6,7 +6,7 @@ import { addUsers } from '../auth/service';
 import { enrol } from '../courses/service';
 import { sendCodes } from './invitations';
 import * as queries from './queries';
-import { encodingWarning, readRoster, type RosterEntry } from './readRoster';
+import { encodingWarning, readRoster, type RosterEntry } from './read-roster';
 
 /** Rows are taken this many at a time, with other requests let in between. */
 const BATCH = 500;

@@ -1,6 +1,6 @@
 import { type Context, transact } from '../../context';
-import { answersOf } from './answerQueries';
-import * as attempts from './attemptQueries';
+import { answersOf, listForMarking } from './answer-queries';
+import * as attempts from './attempt-queries';
 import { holdQuiz } from './queries';
 import { frozenQuestions } from './questions';
 import { markOf, scoreOf } from './scoring';
@@ -18,6 +18,7 @@ export async function scoreAttempts(tx: Context, quiz: attempts.QuizHead, ids: s
     if (score !== null) byScore.set(score, [...(byScore.get(score) ?? []), id]);
   }
   for (const [score, graded] of byScore) await attempts.gradeAttempts(tx.db, graded, score);
+  if (byScore.size > 0) await attempts.addScorers(tx.db, ids);
 }
 
 /**
@@ -30,8 +31,11 @@ export async function endBatch(
   which: attempts.Ending,
 ): Promise<boolean> {
   const ids = await attempts.submitAttempts(tx.db, quiz.id, which, { now: tx.clock.now(), limit: BATCH });
-  if (ids.length > 0) await scoreAttempts(tx, quiz, ids);
-  return ids.length > 0;
+  if (ids.length === 0) return false;
+  const short = (await frozenQuestions(tx, quiz)).filter(({ type }) => type === 'short').map(({ id }) => id);
+  if (short.length > 0) await listForMarking(tx.db, ids, short);
+  await scoreAttempts(tx, quiz, ids);
+  return true;
 }
 
 /** `tx` must hold the quiz alone. */

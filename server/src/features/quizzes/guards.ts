@@ -2,7 +2,7 @@ import type { Context } from '../../context';
 import type { QuizRow } from '../../db/tables/assessment';
 import { notFound } from '../../errors';
 import { type Access, type Caller, requireInCourse } from '../access';
-import { findAttempt, type FoundAttempt } from './attemptQueries';
+import { findAttempt, type FoundAttempt } from './attempt-queries';
 
 export const feature = 'quizzesEnabled';
 
@@ -30,10 +30,4 @@ export async function requireAttempt(
   const access = await requireInCourse(ctx, caller, found, { feature, teach: action === 'mark' });
   if (access.row.userId !== caller.id && (action === 'take' || !access.teaches)) throw notFound();
   return access;
-}
-
-/** A row that was there a moment ago, unless another request has deleted it since. */
-export function stillThere<Row>(row: Row | undefined): Row {
-  if (!row) throw notFound();
-  return row;
 }

@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from '@vlm/contract/common';
-import { PostgresAdapter } from 'kysely';
+import { isPostgres } from '../../db/dialect';
 import { paginate } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import type { QuestionRow, QuizRow } from '../../db/tables/assessment';
@@ -19,13 +19,10 @@ const byId = (db: Db, id: string) => db.selectFrom('quizzes').selectAll().where(
 
 export const findQuiz = (db: Db, id: string): Promise<QuizRow | undefined> => byId(db, id).executeTakeFirst();
 
-/** SQLite has no row locks, and needs none: it runs one transaction at a time. */
-export const locksRows = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
-
 /** The quiz, held until the transaction ends: `shared` among students who start it, or `alone` by whoever changes it. */
 export const holdQuiz = (db: Db, id: string, how: 'shared' | 'alone'): Promise<QuizRow | undefined> =>
   byId(db, id)
-    .$if(locksRows(db), (quiz) => (how === 'shared' ? quiz.forShare() : quiz.forUpdate()))
+    .$if(isPostgres(db), (quiz) => (how === 'shared' ? quiz.forShare() : quiz.forUpdate()))
     .executeTakeFirst();
 
 export function pageQuizzes(

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { type Context, perServer } from '../../context';
 import type { QuizRow } from '../../db/tables/assessment';
-import { stillThere } from './guards';
+import { stillThere } from '../../errors';
 import { questionsOf, type StoredQuestion } from './queries';
 
 type Version = Pick<QuizRow, 'id' | 'questionsVersion'>;

@@ -10,7 +10,7 @@ import { conflict } from '../../errors';
 import { type Caller, requireCourse } from '../access';
 import { followQuiz } from '../grades/service';
 import { notify } from '../notifications/service';
-import * as attempts from './attemptQueries';
+import * as attempts from './attempt-queries';
 import { endAttempts } from './ending';
 import { feature, requireQuiz } from './guards';
 import * as queries from './queries';
@@ -114,9 +114,6 @@ function changeQuiz(
   });
 }
 
-const isStarted = async ({ db }: Context, id: string): Promise<boolean> =>
-  Object.values(await attempts.countAttempts(db, id)).some((count) => count > 0);
-
 export function updateQuiz(
   ctx: Context,
   caller: Caller,
@@ -127,7 +124,7 @@ export function updateQuiz(
     const current = quizFields.parse(await readQuiz(tx, caller, before, true));
     const fields = quizFields.parse({ ...current, ...changes });
     if (!isDeepStrictEqual(fields.questions, current.questions)) {
-      if (before.state === 'released' || (await isStarted(tx, id)))
+      if (before.state === 'released' || (await attempts.isStarted(tx.db, id)))
         throw conflict(
           'questions_frozen',
           'The questions cannot change once the quiz is started or released.',
@@ -181,7 +178,7 @@ export function endQuiz(
 export function deleteQuiz(ctx: Context, caller: Caller, id: string): Promise<void> {
   return transact(ctx, async (tx) => {
     const { courseId } = await holdForChange(tx, caller, id);
-    if (await isStarted(tx, id))
+    if (await attempts.isStarted(tx.db, id))
       throw conflict('quiz_started', 'Students have started this quiz, so it can be closed but not deleted.');
     await queries.deleteQuiz(tx.db, id);
     for (const topic of ['quizzes', 'grades'] as const)

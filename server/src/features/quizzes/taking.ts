@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { Answer, Attempt } from '@vlm/contract/quizzes';
 import { MINUTE } from '../../adapters/clock';
 import { type Context, transact } from '../../context';
+import { holdSortNames } from '../../db/names';
 import type { AttemptRow, QuizRow } from '../../db/tables/assessment';
-import { conflict, forbidden, invalid } from '../../errors';
+import { conflict, forbidden, invalid, stillThere } from '../../errors';
 import type { Caller } from '../access';
-import * as answers from './answerQueries';
-import * as attempts from './attemptQueries';
+import * as answers from './answer-queries';
+import * as attempts from './attempt-queries';
 import { endBatch } from './ending';
-import { requireAttempt, requireQuiz, stillThere } from './guards';
+import { requireAttempt, requireQuiz } from './guards';
 import * as quizzes from './queries';
 import { frozenQuestions, requireQuestion } from './questions';
 import { isRunning, toAttempt } from './views';
@@ -50,6 +51,7 @@ async function runningOrNew({ db, clock }: Context, quiz: QuizRow, userId: strin
     submittedAt: null,
     state: 'inProgress',
     scoreMilli: null,
+    sortName: stillThere((await holdSortNames(db, [userId])).get(userId)),
   });
   return made ?? stillThere((await attempts.attemptsOfUser(db, userId, [quiz.id])).at(-1));
 }

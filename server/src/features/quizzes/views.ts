@@ -2,8 +2,8 @@ import { fromMilli } from '@vlm/contract/points';
 import type { Attempt, AttemptSummary, ListedQuiz, Question } from '@vlm/contract/quizzes';
 import { iso } from '../../adapters/clock';
 import type { AttemptRow, QuizRow } from '../../db/tables/assessment';
-import type { StoredAnswer } from './answerQueries';
-import type { QuizHead } from './attemptQueries';
+import type { StoredAnswer } from './answer-queries';
+import type { QuizHead } from './attempt-queries';
 import type { StoredQuestion } from './queries';
 import { markOf } from './scoring';
 

@@ -1,9 +1,10 @@
 import type { Page, PageQuery } from '@vlm/contract/common';
 import { sql } from 'kysely';
+import { flag } from '../../db/columns';
+import { isPostgres } from '../../db/dialect';
 import { mapPage, paginate } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import type { AnswerRow } from '../../db/tables/assessment';
-import { locksRows } from './queries';
 
 export type StoredAnswer = Omit<AnswerRow, 'value'> & { value: string[] };
 
@@ -35,7 +36,7 @@ export async function saveAnswer(
     .where('id', '=', attemptId)
     .where('state', '=', 'inProgress')
     .where('deadline', '>', now)
-    .$if(locksRows(db), (attempt) => attempt.forShare());
+    .$if(isPostgres(db), (attempt) => attempt.forShare());
   const newer = <Column extends 'value' | 'revision'>(column: Column) => sql<AnswerRow[Column]>`
     case when excluded.revision > answers.revision then excluded.${sql.ref(column)} else answers.${sql.ref(column)} end`;
   const kept = await db
@@ -52,7 +53,22 @@ export async function saveAnswer(
   return kept && readAnswer(kept);
 }
 
-const BLANK = '[]';
+/** Puts the short answers of attempts that have just ended in the list for marking, unless they are blank. */
+export async function listForMarking(db: Db, attemptIds: string[], questionIds: string[]): Promise<void> {
+  const written = db
+    .selectFrom('answers')
+    .innerJoin('attempts', 'attempts.id', 'answers.attemptId')
+    .innerJoin('questions', 'questions.id', 'answers.questionId')
+    .select(['attemptId', 'questionId', 'attempts.quizId', 'position', 'sortName', sql.lit(0).as('marked')])
+    .where('attemptId', 'in', attemptIds)
+    .where('questionId', 'in', questionIds)
+    .where('value', '!=', '[]');
+  await db
+    .insertInto('shortAnswers')
+    .columns(['attemptId', 'questionId', 'quizId', 'position', 'sortName', 'marked'])
+    .expression(written)
+    .execute();
+}
 
 /** False if the question was left blank. */
 export async function markAnswer(
@@ -60,14 +76,19 @@ export async function markAnswer(
   key: Pick<AnswerRow, 'attemptId' | 'questionId'>,
   markMilli: number,
 ): Promise<boolean> {
-  const marked = await db
-    .updateTable('answers')
-    .set({ markMilli })
+  const listed = await db
+    .updateTable('shortAnswers')
+    .set({ marked: 1 })
     .where((eb) => eb.and(key))
-    .where('value', '!=', BLANK)
     .returning('attemptId')
-    .execute();
-  return marked.length > 0;
+    .executeTakeFirst();
+  if (listed)
+    await db
+      .updateTable('answers')
+      .set({ markMilli })
+      .where((eb) => eb.and(key))
+      .execute();
+  return listed !== undefined;
 }
 
 export async function pageShortAnswers(
@@ -76,20 +97,18 @@ export async function pageShortAnswers(
   marked: boolean,
   page: PageQuery,
 ): Promise<Page<StoredAnswer & { number: number; displayName: string }>> {
+  const order = ['shortAnswers.position', 'shortAnswers.sortName', 'shortAnswers.attemptId'] as const;
   const query = db
-    .selectFrom('questions')
-    .innerJoin('answers', 'answers.questionId', 'questions.id')
-    .innerJoin('attempts', 'attempts.id', 'answers.attemptId')
+    .selectFrom('shortAnswers')
+    .innerJoin('answers', (join) =>
+      join
+        .onRef('answers.attemptId', '=', 'shortAnswers.attemptId')
+        .onRef('answers.questionId', '=', 'shortAnswers.questionId'),
+    )
+    .innerJoin('attempts', 'attempts.id', 'shortAnswers.attemptId')
     .innerJoin('users', 'users.id', 'attempts.userId')
-    .selectAll('answers')
-    .select(['questions.position', 'attempts.number', 'users.displayName', 'users.sortName'])
-    .where('questions.quizId', '=', quizId)
-    .where('questions.type', '=', 'short')
-    .where('attempts.state', '!=', 'inProgress')
-    .where('answers.value', '!=', BLANK)
-    .where('answers.markMilli', marked ? 'is not' : 'is', null);
-  return mapPage(
-    await paginate(query, page, ['questions.position', 'users.sortName', 'answers.attemptId']),
-    readAnswer,
-  );
+    .select([...order, 'answers.questionId', 'value', 'revision', 'markMilli', 'number', 'displayName'])
+    .where('shortAnswers.quizId', '=', quizId)
+    .where('marked', '=', flag(marked));
+  return mapPage(await paginate(query, page, [...order]), readAnswer);
 }

@@ -53,16 +53,23 @@ export const insertAttempt = (db: Db, attempt: AttemptRow): Promise<AttemptRow |
     .returningAll()
     .executeTakeFirst();
 
-export async function countAttempts(db: Db, quizId: string): Promise<NonNullable<Quiz['counts']>> {
-  const rows = await db
-    .selectFrom('attempts')
-    .select(['state', db.fn.countAll<number>().as('count')])
-    .where('quizId', '=', quizId)
-    .groupBy('state')
-    .execute();
-  const counts = { inProgress: 0, submitted: 0, graded: 0 };
-  for (const { state, count } of rows) counts[state] = count;
-  return counts;
+const attemptsAt = (db: Db, quizId: string) => db.selectFrom('attempts').where('quizId', '=', quizId);
+
+export const isStarted = async (db: Db, quizId: string): Promise<boolean> =>
+  (await attemptsAt(db, quizId).select('id').limit(1).executeTakeFirst()) !== undefined;
+
+/** Three counts of an index's range, which cost far less than grouping its entries. */
+export function countAttempts(db: Db, quizId: string): Promise<NonNullable<Quiz['counts']>> {
+  const count = <State extends AttemptRow['state']>(state: State) =>
+    attemptsAt(db, quizId)
+      .select(db.fn.countAll<number>().as('count'))
+      .where('state', '=', state)
+      .$asScalar()
+      .$notNull()
+      .as(state);
+  return db
+    .selectNoFrom([count('inProgress'), count('submitted'), count('graded')])
+    .executeTakeFirstOrThrow();
 }
 
 export function pageAttempts(
@@ -70,13 +77,11 @@ export function pageAttempts(
   quizId: string,
   page: PageQuery,
 ): Promise<Page<AttemptRow & { displayName: string }>> {
-  const query = db
-    .selectFrom('attempts')
+  const query = attemptsAt(db, quizId)
     .innerJoin('users', 'users.id', 'attempts.userId')
     .selectAll('attempts')
-    .select(['users.displayName', 'users.sortName'])
-    .where('quizId', '=', quizId);
-  return paginate(query, page, ['users.sortName', 'attempts.userId', 'attempts.number']);
+    .select('users.displayName');
+  return paginate(query, page, ['attempts.sortName', 'attempts.userId', 'attempts.number']);
 }
 
 export async function quizzesWithOverdue(db: Db, now: number): Promise<string[]> {
@@ -103,11 +108,7 @@ export async function submitAttempts(
   { id, dueBy }: Ending,
   { now, limit }: { now: number; limit: number },
 ): Promise<string[]> {
-  let chosen = db
-    .selectFrom('attempts')
-    .select('id')
-    .where('quizId', '=', quizId)
-    .where('state', '=', 'inProgress');
+  let chosen = attemptsAt(db, quizId).select('id').where('state', '=', 'inProgress');
   if (id !== undefined) chosen = chosen.where('id', '=', id);
   if (dueBy !== undefined) chosen = chosen.where('deadline', '<=', dueBy);
   const rows = await db
@@ -124,6 +125,17 @@ export async function gradeAttempts(db: Db, ids: string[], scoreMilli: number): 
   await db.updateTable('attempts').set({ state: 'graded', scoreMilli }).where('id', 'in', ids).execute();
 }
 
+/** Notes those whose attempt, among these, is graded. */
+export async function addScorers(db: Db, ids: string[]): Promise<void> {
+  const graded = db.selectFrom('attempts').where('id', 'in', ids).where('scoreMilli', 'is not', null);
+  await db
+    .insertInto('quizScorers')
+    .columns(['quizId', 'userId'])
+    .expression(graded.select(['quizId', 'userId']))
+    .onConflict((clash) => clash.doNothing())
+    .execute();
+}
+
 /** Gives the running attempts the deadline that follows from the quiz's time limit and closing time. */
 export async function moveDeadlines(db: Db, { id, timeLimitMin, closesAt }: QuizRow): Promise<void> {
   const limit = sql`${sql.ref('startedAt')} + ${timeLimitMin * MINUTE}`;
@@ -136,5 +148,6 @@ export async function moveDeadlines(db: Db, { id, timeLimitMin, closesAt }: Quiz
 }
 
 export async function deleteAttemptsOf(db: Db, userId: string): Promise<void> {
-  await db.deleteFrom('attempts').where('userId', '=', userId).execute();
+  for (const table of ['attempts', 'quizScorers'] as const)
+    await db.deleteFrom(table).where('userId', '=', userId).execute();
 }
