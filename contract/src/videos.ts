@@ -50,6 +50,12 @@ export const videoRoutes = defineRoutes({
     reply: pageOf(video).extend({ resume: video.nullable() }),
   },
   get: { method: 'GET', path: '/videos/:id', summary: 'One video, with its links', reply: videoDetail },
+  playlists: {
+    method: 'GET',
+    path: '/videos/:id/playlists',
+    summary: 'The playlists that a player reads first, in one reply, each with its signed path',
+    reply: z.object({ items: z.array(z.object({ url: z.string(), text: z.string() })) }),
+  },
   update: {
     method: 'PATCH',
     path: '/videos/:id',

@@ -163,11 +163,22 @@ test('segments cover every byte and every moment of their fragments, once', () =
       [offset, end] = [offset + bytes, fragment.end];
       return fragment;
     });
-    const segments = segmentsOf({ fragments, sizeBytes: offset, codec: '' });
+    const segments = segmentsOf({ fragments, sizeBytes: offset, codec: '' }, 'picture');
     const ends = segments.map((segment) => segment.offset + segment.bytes);
     expect([700, ...ends]).toEqual([...segments.map((segment) => segment.offset), offset]);
     expect(segments.reduce((sum, { seconds }) => sum + seconds, 0)).toBeCloseTo(end);
     expect(segments.slice(0, -1).every(({ seconds }) => seconds > 3)).toBe(true);
   });
   fc.assert(property, { seed: 1 });
+});
+
+test('the first playlists come in one reply, each as its own link serves it', async () => {
+  const { student, video, pictures } = await watching();
+  const { items } = await student.call(videoRoutes.playlists, { params: video });
+  expect(items.map(({ url }) => url)).toEqual([
+    video.playbackUrl,
+    pictures[0].url.pathname,
+    expect.stringMatching(/\.m3u8$/),
+  ]);
+  for (const { url, text } of items) expect(await (await fetch(server.url + url)).text()).toBe(text);
 });

@@ -1,5 +1,6 @@
 import type Hls from 'hls.js';
 import { behindLink, type Source } from './playback';
+import { playlistLoader } from './playlists.web';
 
 export interface Stream {
   /** Call before the element seeks. */
@@ -34,6 +35,7 @@ function openWithHls(Player: typeof Hls, element: HTMLVideoElement, source: Sour
   const hls = new Player({
     startPosition: source.startMs / 1000,
     startFragPrefetch: true,
+    pLoader: playlistLoader(Player),
     testBandwidth: false,
     abrEwmaDefaultEstimate: bandwidth,
     // Our segments need no conversion, so a worker would only delay the start.

@@ -5,6 +5,7 @@ import { playerText as text } from '../constants/player';
 import { useCourse } from '../hooks/courses';
 import { useFullScreen } from '../hooks/playerFrame';
 import { useVideo } from '../hooks/videos';
+import { prefetchPlaylists } from '../lib/playlists';
 import type { ScreenProps } from '../navigation/routes';
 import { Watching } from './parts/Watching';
 
@@ -15,6 +16,7 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): Reac
   // Full screen lasts while the next video loads, and ends where there is a message to read.
   const fullScreen = useFullScreen(query.data ? query.data.state === 'ready' : query.isLoading);
   useEffect(preparePlayer, []);
+  useEffect(() => prefetchPlaylists(videoId), [videoId]);
 
   const actions = course?.myRole === 'instructor' && (
     <IconButton

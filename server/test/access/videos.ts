@@ -15,6 +15,7 @@ async function opened({ course, instructor }) {
 export const rules: Rule[] = [
   { route: videoRoutes.list, allow: 'member', call: ({ course }) => ({ params: { id: course.id } }) },
   { route: videoRoutes.get, allow: 'member', call: ready },
+  { route: videoRoutes.playlists, allow: 'member', call: ready },
   {
     route: videoRoutes.update,
     allow: 'teacher',

@@ -29,7 +29,7 @@ const bare = ['-map_metadata', '-1', '-map_chapters', '-1', '-f', 'mp4'];
 const pictureFile = (file: string): string[] => [...bare, '-movflags', `${FRAGMENTED}+frag_keyframe`, file];
 const soundFile = (file: string): string[] => [
   ...bare,
-  ...['-movflags', FRAGMENTED, '-frag_duration', '3990000', file],
+  ...['-movflags', FRAGMENTED, '-frag_duration', '1990000', file],
 ];
 
 async function convert(
@@ -129,7 +129,7 @@ export function encodePicture(
     ...['-colorspace', matrix, '-color_primaries', primaries, '-color_trc', 'bt709', '-color_range', 'tv'],
     ...[
       '-x264-params',
-      `keyint=infinite:scenecut=0${draft ? '' : ':aq-mode=2'}`,
+      `keyint=infinite:scenecut=0${draft ? '' : ':aq-mode=2:bframes=8:trellis=1'}`,
       ...timing,
       ...pictureFile(rung.file),
     ],

@@ -9,14 +9,17 @@ export interface Segment {
   seconds: number;
 }
 
-/** No usual keyframe interval adds up to this, so rounding cannot part renditions that have the same keyframes. */
-const MIN_SEGMENT_SEC = 3.47;
+/**
+ * No usual keyframe interval adds up to the picture's, so rounding cannot part renditions that have the same keyframes.
+ * Sound can be cut anywhere, and a start or a seek waits for a whole segment of it.
+ */
+const MIN_SEGMENT_SEC: Record<Rendition['kind'], number> = { picture: 3.47, sound: 1.5 };
 
 /** Joins fragments into segments. Their lengths come from the samples' own times, so a varying frame rate is safe. */
-export function segmentsOf({ fragments, sizeBytes }: FragmentedFile): Segment[] {
+export function segmentsOf({ fragments, sizeBytes }: FragmentedFile, kind: Rendition['kind']): Segment[] {
   const firsts: Fragment[] = [];
   for (const fragment of fragments) {
-    if (fragment.start - (firsts.at(-1)?.start ?? -Infinity) >= MIN_SEGMENT_SEC) firsts.push(fragment);
+    if (fragment.start - (firsts.at(-1)?.start ?? -Infinity) >= MIN_SEGMENT_SEC[kind]) firsts.push(fragment);
   }
   const end = { offset: sizeBytes, start: fragments.at(-1)?.end ?? 0 };
   // Players stumble over a last segment of a frame or two.

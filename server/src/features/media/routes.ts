@@ -1,9 +1,10 @@
-import { mediaRoute } from '@vlm/contract/videos';
+import { mediaRoute, videoRoutes } from '@vlm/contract/videos';
 import type { Routes } from '../../http/router';
 import { sendObject } from '../../http/send-object';
-import { mediaBehind } from './service';
+import { firstPlaylists, mediaBehind } from './service';
 
-export const routes: Routes = ({ app, ctx }) => {
+export const routes: Routes = ({ app, on, ctx }) => {
+  on(videoRoutes.playlists, ({ caller, params }) => firstPlaylists(ctx, caller, params.id));
   app.route<{ Params: { token: string; name: string } }>({
     method: ['GET', 'HEAD'],
     url: mediaRoute.path,

@@ -5,8 +5,10 @@ import { SECOND } from '../../adapters/clock';
 import { type Context, perServer } from '../../context';
 import { notFound } from '../../errors';
 import type { ServedObject } from '../../http/send-object';
-import { playlistOf } from '../videos/service';
+import type { Caller } from '../access';
+import { playlistOf, renditionsOf, requireVideo } from '../videos/service';
 import { type Grant, requireGrant } from './grants';
+import { mediaLink } from './links';
 import { masterPlaylist, offered } from './playlists';
 
 export interface Playlist {
@@ -82,4 +84,20 @@ export async function mediaBehind(
     (await find(ctx, await requireGrant(ctx, token, true), name));
   if (!found) throw notFound();
   return found;
+}
+
+/** The master playlist, with those of the lowest picture and the sound. Asking for them in turn takes three trips. */
+export async function firstPlaylists(
+  ctx: Context,
+  caller: Caller,
+  videoId: string,
+): Promise<{ items: { url: string; text: string }[] }> {
+  const { row } = await requireVideo(ctx, caller, videoId);
+  if (row.state !== 'ready') return { items: [] };
+  const { path } = mediaLink(ctx, caller, videoId);
+  const { pictures, sound } = offered(await renditionsOf(ctx, videoId));
+  const items = [{ url: `${path}/master.m3u8`, text: masterPlaylist({ pictures, sound }) }];
+  for (const { id } of [pictures[0], sound].filter((rendition) => rendition !== undefined))
+    items.push({ url: `${path}/${id}.m3u8`, text: (await playlistsOf(ctx).forceFetch(id)).text });
+  return { items };
 }

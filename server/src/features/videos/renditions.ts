@@ -11,6 +11,7 @@ import {
 import { type FragmentedFile, readFragments } from '../../adapters/ffmpeg/fragments';
 import type { Picture, Size, Sound, Source } from '../../adapters/ffmpeg/probe';
 import { BadMedia, unlessBadMedia } from '../../adapters/ffmpeg/run';
+import { flushWhile } from '../../adapters/storage/flush';
 import { flag } from '../../db/columns';
 import type { RenditionRow } from '../../db/tables/videos';
 import { mediaPlaylist, segmentsOf } from '../media/playlists';
@@ -38,13 +39,14 @@ const endOf = ({ fragments }: FragmentedFile): number => fragments.at(-1)?.end ?
 
 function describe(path: string, file: FragmentedFile, interim: boolean, size?: Size): Made {
   const id = randomBytes(8).toString('hex');
-  const segments = segmentsOf(file);
+  const kind = size ? 'picture' : 'sound';
+  const segments = segmentsOf(file, kind);
   const rates = segments.map(({ bytes, seconds }) => (8 * bytes) / Math.max(seconds, 2));
   const bitsPerSec = (8 * file.sizeBytes) / Math.max(endOf(file), 2);
   return {
     id,
     path,
-    kind: size ? 'picture' : 'sound',
+    kind,
     sizeBytes: file.sizeBytes,
     codec: file.codec,
     width: size?.width ?? 0,
@@ -84,9 +86,10 @@ export async function tryCopy(
   if (!stream.playable || !spansAll || (picture && source.bitsPerSec > MAX_COPY_BITS_PER_SEC))
     return undefined;
   const name = `copy-${stream.index}.mp4`;
-  const file = await copyStream(ffmpeg, source, stream, name, onProgress)
-    .then(() => readFragments(join(folder, name)))
-    .catch(unlessBadMedia);
+  const path = join(folder, name);
+  const file = await flushWhile(path, () =>
+    copyStream(ffmpeg, source, stream, name, onProgress).then(() => readFragments(path)),
+  ).catch(unlessBadMedia);
   if (!file) return undefined;
   const isWhole = file.fragments.length > 0 && Math.abs(endOf(file) - stream.end) <= 0.5;
   const plays = file.fragments.every(({ start, end, closed, longestSample }) =>
@@ -97,7 +100,7 @@ export async function tryCopy(
   const interim = picture
     ? file.fragments.some(({ longestSample }) => longestSample > MAX_LASTING_FRAME_SEC)
     : (8 * file.sizeBytes) / endOf(file) > MAX_LASTING_SOUND_BITS_PER_SEC;
-  return describe(join(folder, name), file, interim, picture);
+  return describe(path, file, interim, picture);
 }
 
 export async function makeSound(shop: Workshop, sound: Sound, onProgress?: OnProgress): Promise<Made> {

@@ -1,0 +1,2 @@
+/** A phone's player fetches its playlists itself. */
+export const prefetchPlaylists: (id: string) => void = () => undefined;
