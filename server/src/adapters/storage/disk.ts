@@ -1,6 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { constants, createReadStream } from 'node:fs';
-import { type FileHandle, mkdir, open, opendir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import {
+  copyFile,
+  type FileHandle,
+  mkdir,
+  open,
+  opendir,
+  rename,
+  rm,
+  stat,
+  writeFile,
+} from 'node:fs/promises';
 import { dirname, join, posix } from 'node:path';
 import { fileReader } from './open-files';
 import {
@@ -35,12 +45,19 @@ async function makeFolder(path: string): Promise<void> {
 async function publish(from: string, to: string): Promise<void> {
   await withHandle(from, 'r+', (file) => file.sync());
   await makeFolder(dirname(to));
-  await rename(from, to);
+  await rename(from, to).catch(async (error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EXDEV') throw error;
+    // The media is on a volume of its own. The draft is named as a chunk, which backups leave out.
+    const draft = chunksKey(`${to}.${randomUUID()}`);
+    await copyFile(from, draft)
+      .then(() => publish(draft, to))
+      .finally(() => rm(draft, { force: true }));
+    await rm(from);
+  });
   await syncFolder(dirname(to));
 }
 
-/** `scratch` must be on the same file system as `root`, as must the files given to `putFile`. */
-export function diskStorage(root: string, scratch: string): Storage {
+export function diskStorage(root: string, scratch: string): Required<Storage> {
   const pathOf = (key: string): string => join(root, key);
   const readPart = fileReader();
   const chunksOf = (key: string): string => pathOf(chunksKey(key));
@@ -77,7 +94,8 @@ export function diskStorage(root: string, scratch: string): Storage {
     async putChunk(key, offset, bytes) {
       const path = chunksOf(key);
       await makeFolder(dirname(path));
-      await withHandle(path, constants.O_WRONLY | constants.O_CREAT, async (file) => {
+      // Only the first chunk makes the file: a later one would leave zeros where the others belong.
+      await withHandle(path, constants.O_WRONLY | (offset === 0 ? constants.O_CREAT : 0), async (file) => {
         // A nearly full disk takes part of a write, and refuses only the next one.
         for (let done = 0; done < bytes.length;) {
           done += (await file.write(bytes, done, bytes.length - done, offset + done)).bytesWritten;

@@ -14,7 +14,10 @@ export function fileReader(): (path: string, position: number, into: Buffer) => 
   });
   return async (path, position, into) => {
     const opening = files.get(path) ?? open(path);
-    if (!files.has(path)) files.set(path, opening);
+    if (!files.has(path)) {
+      files.set(path, opening);
+      opening.catch(() => files.delete(path));
+    }
     const { bytesRead } = await opening.then((file) => file.read(into, 0, into.length, position));
     if (bytesRead < into.length) throw new Error(`${path} ends at byte ${position + bytesRead}`);
   };

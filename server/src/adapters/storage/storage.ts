@@ -36,7 +36,9 @@ export interface Storage {
   remove(key: string): Promise<void>;
 }
 
-export const courseFolder = (courseId: string): string => `courses/${courseId}`;
+export const COURSES = 'courses';
+
+export const courseFolder = (courseId: string): string => `${COURSES}/${courseId}`;
 
 /** Where an object's unfinished chunks are kept. */
 export const chunksKey = (key: string): string => `${key}.part`;
