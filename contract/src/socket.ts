@@ -12,7 +12,8 @@ export const clientFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('join'), courseId: id }),
   z.object({ type: z.literal('leave'), courseId: id }),
   z.object({ type: z.literal('ping') }),
-  chatDraft.extend({ type: z.literal('message'), courseId: id }),
+  // Without `courseId` it is for the one room that the socket is in. Without `id`, sending it again says it again.
+  chatDraft.extend({ type: z.literal('message'), courseId: id }).partial({ id: true, courseId: true }),
 ]);
 export type ClientFrame = z.output<typeof clientFrame>;
 

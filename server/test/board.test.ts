@@ -58,6 +58,10 @@ test('an announcement notifies once, however often it is sent or marked', async 
     { type: 'announcement', targetType: 'thread', targetId: question.id, title: 'Good question' },
     { type: 'announcement', targetId: exam.id },
   ]);
+  expect(await instructor.call(notificationRoutes.list)).toMatchObject({
+    items: [{ read: true }, { read: true }],
+    unreadCount: 0,
+  });
   expect(await readAll(student, boardRoutes.announcements, course, 'title')).toEqual([
     'Good question',
     'Exam',

@@ -48,6 +48,14 @@ test('a frame reaches the room, and only that room', async () => {
   expect((await outsider.next('message')).message.text).toBe('Elsewhere');
 });
 
+test('a frame with text alone is for the one room that its socket is in', async () => {
+  const { id, student } = await chatRoom();
+  const [inRoom, outside] = [await student.connect(id), await student.connect()];
+  for (const live of [inRoom, outside]) live.send({ type: 'message', text: 'Hello' });
+  expect((await inRoom.next('message')).message).toMatchObject({ courseId: id, text: 'Hello' });
+  expect((await outside.next('error')).message).toContain('join exactly one course');
+});
+
 test('the limit is 2,000 characters, whatever their size', async () => {
   const { id, student } = await chatRoom();
   expect((await say(student, id, '🌱'.repeat(2000))).text).toHaveLength(4000);

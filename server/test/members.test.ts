@@ -106,9 +106,9 @@ test('a reissued code replaces the last, and using it ends the old password and 
 });
 
 test('the operator can let a locked-out admin back in', async () => {
-  const { code } = await resetAccess(server.ctx, ' Admin@Example.edu');
+  const { code } = await resetAccess(server.ctx, ' Admin@Example.edu', server.url);
   expect((await redeem(code, 'a new password')).body.user.role).toBe('admin');
-  await expect(resetAccess(server.ctx, 'nobody@example.edu')).rejects.toThrow('No account has');
+  await expect(resetAccess(server.ctx, 'nobody@example.edu', server.url)).rejects.toThrow('No account has');
 });
 
 test('changing the password needs the current one, and ends the other sign-ins only', async () => {

@@ -1,10 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import { boardRoutes } from '@vlm/contract/board';
 import { courseRoutes } from '@vlm/contract/courses';
+import { fileRoutes } from '@vlm/contract/files';
+import { gradeRoutes } from '@vlm/contract/grades';
 import { notificationRoutes } from '@vlm/contract/notifications';
+import { quizRoutes } from '@vlm/contract/quizzes';
+import { videoRoutes } from '@vlm/contract/videos';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { transact } from '../src/context';
 import { notify } from '../src/features/notifications/service';
+import { addItem, publishedQuiz } from './support/quizzes';
 import { type TestServer, testServer } from './support/server';
+import { addReadyVideo } from './support/videos';
 
 let server: TestServer;
 beforeAll(async () => void (server = await testServer()));
@@ -80,4 +87,37 @@ test('a revocation or a deletion hides them', async () => {
   expect(await listOf(student)).toEqual({ items: [], unreadCount: 0 });
   await server.admin.call(courseRoutes.remove, { params: course, query: { confirm: course.name } });
   expect(await listOf(classmate)).toEqual({ items: [], unreadCount: 0 });
+});
+
+test("the author's own notification arrives as read", async () => {
+  const { course, instructor, student } = await server.admin.addClass();
+  const sockets = await Promise.all([instructor, student].map((one) => one.connect(course.id)));
+  await notify(server.ctx, noticeFor(course), { authorId: instructor.user.id });
+  const frames = await Promise.all(sockets.map((live) => live.next('notification')));
+  expect(frames.map(({ notification }) => notification.read)).toEqual([true, false]);
+});
+
+test('what is deleted takes its notifications with it', async () => {
+  const room = await server.admin.addClass();
+  const { course, instructor, student } = room;
+  const body = { id: randomUUID(), title: 'Wrong room', body: 'Sorry', isAnnouncement: true };
+  const thread = await instructor.call(boardRoutes.create, { params: course, body });
+  const file = { id: await instructor.upload(course.id, 'file', 'answers.txt', Buffer.from('42')) };
+  const video = await addReadyVideo(instructor, course.id, { seconds: 2 });
+  const item = await addItem(room);
+  const quiz = await instructor.call(quizRoutes.release, { params: await publishedQuiz(room) });
+  for (const params of (await instructor.call(gradeRoutes.items, { params: course })).items)
+    await instructor.call(gradeRoutes.updateItem, { params, body: { posted: true } });
+  const left = [(await listOf(student)).unreadCount];
+  for (const [route, params] of [
+    [boardRoutes.remove, thread],
+    [fileRoutes.remove, file],
+    [videoRoutes.remove, video],
+    [gradeRoutes.removeItem, item],
+    [quizRoutes.remove, quiz],
+  ] as const) {
+    await instructor.call(route, { params });
+    left.push((await listOf(student)).unreadCount);
+  }
+  expect(left).toEqual([7, 6, 5, 4, 3, 0]);
 });

@@ -8,6 +8,7 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { DAY } from '../src/adapters/clock';
 import { courseFolder } from '../src/adapters/storage/storage';
+import { holdingRemovals } from '../src/db/removal-hold';
 import { fileKey } from '../src/features/files/service';
 import { type TestServer, testServer } from './support/server';
 import { storedKeys } from './support/storage';
@@ -109,6 +110,14 @@ test('cancelling removes the video and its bytes, but never a finished upload', 
   await expect.poll(media).toEqual([]);
   const finished = await instructor.upload(course.id, 'file', 'a.txt', Buffer.from('a'));
   expect((await instructor.send(uploadRoutes.cancel, { params: { id: finished } })).status).toBe(409);
+});
+
+test.each(['file', 'video'])('the id of a cancelled %s is refused until its bytes are gone', async (kind) => {
+  const id = await open(10, { kind });
+  await holdingRemovals(server.ctx.db, async () => {
+    await instructor.call(uploadRoutes.cancel, { params: { id } });
+    expect((await instructor.send(uploadRoutes.open, request(10, { kind, id }))).body.code).toBe('id_taken');
+  });
 });
 
 test('an upload is dropped a week after its last chunk', async () => {

@@ -12,6 +12,6 @@ export async function resetLink(config: Config, email: string): Promise<string> 
       'This data is from an older version of vlm. Restart the server first, which upgrades it.',
     );
   const ctx = await openContext(config);
-  const { code } = await resetAccess(ctx, email).finally(() => closeContext(ctx));
-  return `${config.PUBLIC_URL ?? originOf(config.HOST, config.PORT)}/app/invite?code=${code}`;
+  const origin = config.PUBLIC_URL ?? originOf(config.HOST, config.PORT);
+  return (await resetAccess(ctx, email, origin).finally(() => closeContext(ctx))).link;
 }

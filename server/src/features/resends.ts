@@ -1,7 +1,8 @@
 import type { Db, Tables } from '../db/tables';
 import { conflict, type Refusal } from '../errors';
 
-const idTaken = (): Refusal => conflict('id_taken', 'That id is already in use. Send it with a new one.');
+export const idTaken = (): Refusal =>
+  conflict('id_taken', 'That id is already in use. Send it with a new one.');
 
 /** The row that a client-made id already names, if any. It must be the sender's own, and in the same place. */
 export function sentBefore<Row extends object>(row: Row | undefined, own: Partial<Row>): Row | undefined {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fastifyWebsocket from '@fastify/websocket';
 import { type ClientFrame, clientFrame, closeUnauthorized, socketPath } from '@vlm/contract/socket';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -25,6 +26,11 @@ function parseJson(data: RawData): unknown {
   } catch {
     throw invalid('A frame must be JSON.');
   }
+}
+
+function onlyRoomOf({ rooms: [courseId, other] }: Peer): string {
+  if (!courseId || other) throw invalid('Give the message a courseId, or join exactly one course first.');
+  return courseId;
 }
 
 export async function serveSocket(app: FastifyInstance, ctx: Context): Promise<void> {
@@ -61,9 +67,10 @@ export async function serveSocket(app: FastifyInstance, ctx: Context): Promise<v
       case 'ping':
         return send([peer], { type: 'pong' });
       case 'message': {
-        const { message, repeated } = await sendMessage(ctx, peer.caller, frame.courseId, frame);
+        const { id = randomUUID(), courseId = onlyRoomOf(peer), text } = frame;
+        const { message, repeated } = await sendMessage(ctx, peer.caller, courseId, { id, text });
         // The room's copy is the sender's receipt. Where it gets none, it has one of its own.
-        if (repeated || !peer.rooms.has(frame.courseId)) send([peer], { type: 'message', message });
+        if (repeated || !peer.rooms.has(courseId)) send([peer], { type: 'message', message });
       }
     }
   }

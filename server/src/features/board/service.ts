@@ -15,7 +15,7 @@ import {
   requireInCourse,
 } from '../access';
 import { lockCourse } from '../courses/service';
-import { notify } from '../notifications/service';
+import { notify, withdraw } from '../notifications/service';
 import { insertSent, sentBefore } from '../resends';
 import * as queries from './queries';
 
@@ -67,7 +67,7 @@ const announce = (tx: Context, caller: Caller, { id, courseId, title }: ThreadRo
   notify(
     tx,
     { courseId, type: 'announcement', targetType: 'thread', targetId: id, title },
-    { exceptUserId: caller.id },
+    { authorId: caller.id },
   );
 
 export async function listThreads(
@@ -134,7 +134,10 @@ export async function markThread(
 
 export async function removeThread(ctx: Context, caller: Caller, id: string): Promise<void> {
   const { course } = await requireThread(ctx, caller, id, { teach: true });
-  await changeBoard(ctx, course.id, (tx) => queries.eraseThread(tx.db, id));
+  await changeBoard(ctx, course.id, async (tx) => {
+    await queries.eraseThread(tx.db, id);
+    await withdraw(tx, course.id, id);
+  });
 }
 
 export async function listReplies(

@@ -9,7 +9,7 @@ import type { FileRow, UploadRow } from '../../db/tables/core';
 import { notFound, Refusal } from '../../errors';
 import { type Caller, requireCourse, requireInCourse } from '../access';
 import { callerOf } from '../auth/service';
-import { notify } from '../notifications/service';
+import { notify, withdraw } from '../notifications/service';
 import { readSigned, sign } from '../signing';
 import { discard } from '../trash/service';
 import * as queries from './queries';
@@ -47,7 +47,7 @@ export async function addFile(
   await notify(
     tx,
     { courseId, type: 'media', targetType: 'file', targetId: id, title: name },
-    { exceptUserId: uploaderId },
+    { authorId: uploaderId },
   );
   tx.events.publish({ type: 'changed', courseId, topic: 'files' });
 }
@@ -83,6 +83,7 @@ export async function deleteFile(ctx: Context, caller: Caller, id: string): Prom
   await transact(ctx, async (tx) => {
     await queries.deleteFile(tx.db, id);
     await discard(tx, storageKey);
+    await withdraw(tx, courseId, id);
     tx.events.publish({ type: 'changed', courseId, topic: 'files' });
   });
 }

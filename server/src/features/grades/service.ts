@@ -17,7 +17,7 @@ import { mapPage } from '../../db/paging';
 import type { GradeItemRow, QuizRow } from '../../db/tables/assessment';
 import { conflict, notFound } from '../../errors';
 import { type Caller, requireCourse, requireInCourse } from '../access';
-import { notify } from '../notifications/service';
+import { notify, withdraw } from '../notifications/service';
 import * as queries from './queries';
 import { totalOf } from './total';
 
@@ -138,6 +138,18 @@ export async function followQuiz(tx: Context, { id, courseId, title, maxMilli }:
   announce(tx, courseId);
 }
 
+async function dropItem(tx: Context, { id, courseId }: GradeItemRow): Promise<void> {
+  await queries.deleteItem(tx.db, id);
+  await withdraw(tx, courseId, id);
+  announce(tx, courseId);
+}
+
+/** Deletes the grade item of a quiz that is being deleted. */
+export async function unfollowQuiz(tx: Context, courseId: string, quizId: string): Promise<void> {
+  const item = (await queries.allItems(tx.db, courseId)).find((one) => one.quizId === quizId);
+  if (item) await dropItem(tx, item);
+}
+
 const holdItem = async (tx: Context, caller: Caller, id: string): Promise<GradeItemRow> =>
   (await requireInCourse(tx, caller, await queries.holdItem(tx.db, id), { teach: true })).row;
 
@@ -171,11 +183,10 @@ export function updateItem(
 
 export function deleteItem(ctx: Context, caller: Caller, id: string): Promise<void> {
   return transact(ctx, async (tx) => {
-    const { courseId, quizId } = await holdItem(tx, caller, id);
-    if (quizId)
+    const item = await holdItem(tx, caller, id);
+    if (item.quizId)
       throw conflict('quiz_item', 'This item belongs to a quiz, and stays as long as the quiz does.');
-    await queries.deleteItem(tx.db, id);
-    announce(tx, courseId);
+    await dropItem(tx, item);
   });
 }
 

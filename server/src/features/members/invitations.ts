@@ -9,7 +9,8 @@ export const MAIL_JOB = 'mail';
 const PARALLEL_MAILS = 4;
 const RETRY_MS = 5 * MINUTE;
 
-const linkOf = (origin: string, code: string): string => new URL(`/app/invite?code=${code}`, origin).href;
+export const linkOf = (origin: string, code: string): string =>
+  new URL(`/app/invite?code=${code}`, origin).href;
 
 /** New codes with their links, in the users' order. The mails follow in the background. */
 export async function sendCodes(

@@ -9,7 +9,7 @@ import { type Caller, requireAdmin, requireCourse } from '../access';
 import { changeUser, eraseAccount } from '../account/service';
 import { addUser, findUser, issueCodes, toUser } from '../auth/service';
 import { enrol } from '../courses/service';
-import { sendCodes } from './invitations';
+import { linkOf, sendCodes } from './invitations';
 import * as queries from './queries';
 
 const toMember = (row: queries.MemberRow): Member => ({
@@ -88,9 +88,13 @@ export const listMemberCourses = async (
 ): Promise<Page<MemberCourse>> => queries.pageCourses(ctx.db, await requireMember(ctx, caller, id), query);
 
 /** For the operator's command line: a code with which a locked-out user chooses a new password. */
-export async function resetAccess(ctx: Context, address: string): Promise<{ code: string }> {
+export async function resetAccess(
+  ctx: Context,
+  address: string,
+  origin: string,
+): Promise<{ code: string; link: string }> {
   const user = await findUser(ctx.db, 'email', email.safeParse(address).data ?? '');
   if (!user) throw invalid(`No account has the address ${address}.`);
   const [code] = await issueCodes(ctx, [user.id]);
-  return { code: code! };
+  return { code: code!, link: linkOf(origin, code!) };
 }

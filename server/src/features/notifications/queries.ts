@@ -37,10 +37,8 @@ export const pageOfUser = (db: Db, userId: string, page: PageQuery): Promise<Pag
 export const anyOfNotice = (db: Db, noticeId: string): Promise<NotificationRow | undefined> =>
   described(db).where('notifications.noticeId', '=', noticeId).limit(1).executeTakeFirst();
 
-export const recipientsOf = async (db: Db, noticeId: string): Promise<string[]> =>
-  (await db.selectFrom('notifications').select('userId').where('noticeId', '=', noticeId).execute()).map(
-    (row) => row.userId,
-  );
+export const recipientsOf = (db: Db, noticeId: string): Promise<{ userId: string; read: Flag }[]> =>
+  db.selectFrom('notifications').select(['userId', 'read']).where('noticeId', '=', noticeId).execute();
 
 export const countUnread = (db: Db, userId: string): Promise<{ courseId: string; count: number }[]> =>
   visible(db)
@@ -61,8 +59,13 @@ export async function insertNotice(db: Db, notice: NoticeRow): Promise<boolean> 
   return added.length > 0;
 }
 
+export async function deleteNotices(db: Db, courseId: string, targetId: string): Promise<void> {
+  await db.deleteFrom('notices').where('courseId', '=', courseId).where('targetId', '=', targetId).execute();
+}
+
 export interface Audience {
-  exceptUserId?: string;
+  /** Who caused the event. Their own notification is already read. */
+  authorId?: string;
   studentsOnly?: boolean;
 }
 
@@ -74,12 +77,11 @@ export async function deliver(db: Db, notice: NoticeRow, now: number, audience: 
       'userId',
       'courseId',
       eb.val(notice.id).as('noticeId'),
-      sql.lit<Flag>(0).as('read'),
+      sql<Flag>`case when "userId" = ${audience.authorId ?? ''} then 1 else 0 end`.as('read'),
       sql.lit(now).as('createdAt'),
     ])
     .where('courseId', '=', notice.courseId)
     .where('state', '=', 'active')
-    .where('userId', '!=', audience.exceptUserId ?? '')
     .$if(audience.studentsOnly === true, (query) => query.where('role', '=', 'student'));
   await db
     .insertInto('notifications')

@@ -33,12 +33,20 @@ export function notify(
   });
 }
 
+/** Takes back the notifications of something that is being deleted. They hold its title, and would lead nowhere. */
+export const withdraw = (tx: Context, courseId: string, targetId: string): Promise<void> =>
+  queries.deleteNotices(tx.db, courseId, targetId);
+
 /** Everyone's notification of one new notice. */
 export async function notificationsOf({ db }: Context, noticeId: string): Promise<Notification[]> {
   const row = await queries.anyOfNotice(db, noticeId);
   if (!row) return [];
-  const shared = toNotification({ ...row, read: 0 });
-  return (await queries.recipientsOf(db, noticeId)).map((userId) => ({ ...shared, userId }));
+  const shared = toNotification(row);
+  return (await queries.recipientsOf(db, noticeId)).map(({ userId, read }) => ({
+    ...shared,
+    userId,
+    read: read === 1,
+  }));
 }
 
 export const unreadByCourse = async ({ db }: Context, caller: Caller): Promise<Map<string, number>> =>

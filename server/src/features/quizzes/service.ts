@@ -8,8 +8,8 @@ import { mapPage } from '../../db/paging';
 import type { QuizRow } from '../../db/tables/assessment';
 import { conflict } from '../../errors';
 import { type Caller, requireCourse } from '../access';
-import { followQuiz } from '../grades/service';
-import { notify } from '../notifications/service';
+import { followQuiz, unfollowQuiz } from '../grades/service';
+import { notify, withdraw } from '../notifications/service';
 import * as attempts from './attempt-queries';
 import { endAttempts } from './ending';
 import { feature, requireQuiz } from './guards';
@@ -180,9 +180,10 @@ export function deleteQuiz(ctx: Context, caller: Caller, id: string): Promise<vo
     const { courseId } = await holdForChange(tx, caller, id);
     if (await attempts.isStarted(tx.db, id))
       throw conflict('quiz_started', 'Students have started this quiz, so it can be closed but not deleted.');
+    await unfollowQuiz(tx, courseId, id);
     await queries.deleteQuiz(tx.db, id);
-    for (const topic of ['quizzes', 'grades'] as const)
-      tx.events.publish({ type: 'changed', courseId, topic });
+    await withdraw(tx, courseId, id);
+    tx.events.publish({ type: 'changed', courseId, topic: 'quizzes' });
   });
 }
 

@@ -13,6 +13,14 @@ export async function discard({ db, events }: Context, storageKey: string): Prom
   events.publish({ type: 'work', job: TRASH_JOB });
 }
 
+/** Whether an object under this key is still to be removed, so that a new one there would go with it. */
+export async function isDiscarded({ db }: Context, storageKey: string): Promise<boolean> {
+  const withFolders = storageKey.split('/').map((_, at, parts) => parts.slice(0, at + 1).join('/'));
+  return (
+    (await db.selectFrom('trash').selectAll().where('storageKey', 'in', withFolders).execute()).length > 0
+  );
+}
+
 export const discardedKeys = async ({ db }: Context): Promise<string[]> =>
   (await removalsAreHeld(db))
     ? []

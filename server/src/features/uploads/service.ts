@@ -14,7 +14,8 @@ import type { UploadRow } from '../../db/tables/core';
 import { conflict, invalid, notFound, tooLarge } from '../../errors';
 import { type Caller, type Need, requireCourse, requireInCourse } from '../access';
 import { addFile, fileKey } from '../files/service';
-import { discard } from '../trash/service';
+import { idTaken } from '../resends';
+import { discard, isDiscarded } from '../trash/service';
 import { addVideo, dropVideo, markUploaded, originalKey, requireVideo } from '../videos/service';
 import * as queries from './queries';
 
@@ -65,6 +66,7 @@ export async function openUpload(ctx: Context, caller: Caller, request: NewUploa
   };
   return transact(ctx, async (tx) => {
     if (!(await queries.insertUpload(tx.db, row))) return getUpload(tx, caller, id);
+    if (await isDiscarded(tx, row.storageKey)) throw idTaken();
     const named = title ?? [...stemOf(row.name)].slice(0, limits.title).join('');
     if (row.kind === 'video') await addVideo(tx, course, id, named);
     return toUpload(row);

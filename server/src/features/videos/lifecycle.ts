@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import type { CourseRow } from '../../db/tables/core';
 import type { VideoRow } from '../../db/tables/videos';
 import { lockCourse } from '../courses/service';
-import { notify } from '../notifications/service';
+import { notify, withdraw } from '../notifications/service';
 import { discard } from '../trash/service';
 import * as queries from './queries';
 
@@ -81,5 +81,6 @@ export async function dropVideo(tx: Context, courseId: string, id: string): Prom
   const row = await queries.deleteVideo(tx.db, id);
   if (row) await queries.shiftFrom(tx.db, courseId, row.position, -1);
   await discard(tx, videoFolder(courseId, id));
+  await withdraw(tx, courseId, id);
   announce(tx, courseId);
 }
