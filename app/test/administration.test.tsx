@@ -5,7 +5,7 @@ import { memberRoutes } from '@vlm/contract/members';
 import { notificationRoutes } from '@vlm/contract/notifications';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
-import { AccountScreen } from '../src/screens/AccountScreen';
+import { ProfileScreen } from '../src/screens/ProfileScreen';
 import { ChannelEditorScreen } from '../src/screens/ChannelEditorScreen';
 import { DeletedChannelsScreen } from '../src/screens/DeletedChannelsScreen';
 import { MemberScreen } from '../src/screens/MemberScreen';
@@ -55,6 +55,23 @@ test('a member shows a failed mail, and becomes an admin only after a question',
   expect(server.calls(memberRoutes.update)).toEqual([]);
   await press('Make admin');
   expect((await sent(memberRoutes.update)).body).toEqual({ role: 'admin' });
+});
+
+test('an admin renames a member, and a refused name stays in its field', async () => {
+  server.on(memberRoutes.get, member);
+  server.on(memberRoutes.courses, { items: [] });
+  server.on(memberRoutes.update, refusal(500, 'The disk is full.'));
+  await renderScreen(MemberScreen, { user, params: { userId: member.id } });
+  await press('Rename');
+  await type('Name', 'Noor Haddad');
+  await press('Save');
+  await screen.findByText('The disk is full.');
+
+  server.on(memberRoutes.update, member);
+  server.on(memberRoutes.get, { ...member, displayName: 'Noor Haddad' });
+  await press('Save');
+  await screen.findByRole('heading', { name: 'Noor Haddad' });
+  expect((await sent(memberRoutes.update)).body).toEqual({ displayName: 'Noor Haddad' });
 });
 
 test('a roster file is previewed and imported, and its links are shared', async () => {
@@ -137,7 +154,7 @@ test('a notification opens its target, or says that it is gone', async () => {
 
 test('Account shows a wrong password beside the form, and a banner leads away from it', async () => {
   server.on(accountRoutes.changePassword, refusal(400, 'That is not your current password.'));
-  const { currentRoute } = await renderScreen(AccountScreen);
+  const { currentRoute } = await renderScreen(ProfileScreen);
   await type('Current password', 'a guess');
   await type('New password', 'long enough');
   await press('Change password');

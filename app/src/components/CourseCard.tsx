@@ -2,7 +2,8 @@ import type { Category, ListedCourse } from '@vlm/contract/courses';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { categoryNames, courseText } from '../constants/courses';
-import { Badge, Card, Icon, IconDisc, type IconName, Inline, Text } from './ui';
+import { space } from '../lib/tokens';
+import { Badge, Card, Icon, IconDisc, type IconName, Inline, Text, useRoom } from './ui';
 
 const categoryIcons: Record<Category, IconName> = {
   math: 'calculator',
@@ -33,21 +34,22 @@ interface Props {
 }
 
 export function CourseCard({ course, teaching, onPress }: Props): ReactElement {
+  const { narrow } = useRoom();
   return (
     <Card onPress={onPress}>
       <Inline gap="ms">
-        <IconDisc name={categoryIcons[course.category]} />
+        {!narrow && <IconDisc name={categoryIcons[course.category]} />}
         <Text variant="title" style={styles.name}>
           {course.name}
         </Text>
-        {course.unreadCount > 0 && <Badge tone="solid" label={courseText.unread(course.unreadCount)} />}
       </Inline>
       {!!course.description && (
         <Text variant="small" color="subtle" numberOfLines={2}>
           {course.description}
         </Text>
       )}
-      <Inline gap="md" wrap>
+      <Inline wrap style={styles.facts}>
+        {course.unreadCount > 0 && <Badge tone="solid" label={courseText.unread(course.unreadCount)} />}
         <Fact icon="play-circle-outline">{courseText.videos(course.videoCount)}</Fact>
         <Fact icon="pricetag-outline">{categoryNames[course.category]}</Fact>
         {teaching && <Badge tone="info" label={courseText.teaching} />}
@@ -56,4 +58,4 @@ export function CourseCard({ course, teaching, onPress }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1 } });
+const styles = StyleSheet.create({ name: { flexShrink: 1 }, facts: { columnGap: space.md } });

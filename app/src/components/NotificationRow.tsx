@@ -1,6 +1,7 @@
 import type { Notification } from '@vlm/contract/notifications';
 import type { ComponentProps, ReactElement } from 'react';
 import { notificationText } from '../constants/notifications';
+import { embed } from '../lib/format';
 import { type IconName, Row } from './ui';
 
 const icons: Record<Notification['targetType'], IconName> = {
@@ -19,7 +20,7 @@ export function NotificationRow({ notification, ...rest }: Props): ReactElement 
       icon={icons[notification.targetType]}
       tone={notification.read ? 'neutral' : 'info'}
       title={notification.title}
-      subtitle={`${notificationText.kind(notification)} · ${notification.courseName}`}
+      subtitle={`${notificationText.kind(notification)} · ${embed(notification.courseName)}`}
       {...rest}
     />
   );

@@ -1,5 +1,6 @@
 import type { CourseSettings } from '@vlm/contract/courses';
 import { limits } from '@vlm/contract/limits';
+import { embed } from '../lib/format';
 
 type Switches = Partial<Record<keyof CourseSettings, { label: string; hint?: string }>>;
 
@@ -26,10 +27,10 @@ export const channelText = {
     filesEnabled: { label: 'Files' },
     translationEnabled: { label: 'Subtitle translation' },
   } satisfies Switches,
-  notAllowed: "Only the course's instructors can edit it",
+  notAllowed: 'Only instructors can create and edit channels',
   remove: 'Delete channel',
   removeHint: `The channel disappears for everyone at once. An admin can restore it for ${limits.restoreDays} days; then it is erased with its videos and files.`,
-  removeTitle: (name: string): string => `Delete ${name}?`,
+  removeTitle: (name: string): string => `Delete ${embed(name)}?`,
   typeName: "Type the channel's name to confirm",
   removeNow: 'Delete',
   removed: 'Channel deleted.',
@@ -38,5 +39,5 @@ export const channelText = {
   noneDeletedHint: `A deleted channel can be restored here for ${limits.restoreDays} days.`,
   erasedOn: (date: string): string => `Will be erased on ${date}`,
   restore: 'Restore',
-  restored: (name: string): string => `${name} is back.`,
+  restored: (name: string): string => `${embed(name)} is back.`,
 } as const;

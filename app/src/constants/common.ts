@@ -22,6 +22,7 @@ export const commonText = {
   proxyLimit: "The server's proxy refused a request of this size. Tell your administrator.",
   downloadFailed: 'The download did not finish. Check your connection and free space, and try again.',
   signedOut: 'Please sign in again.',
+  keepEditing: 'Keep editing',
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',

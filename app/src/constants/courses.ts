@@ -1,5 +1,5 @@
 import type { Category } from '@vlm/contract/courses';
-import { formatCount } from '../lib/format';
+import { embed, formatCount } from '../lib/format';
 
 export const categoryNames: Record<Category, string> = {
   math: 'Mathematics',
@@ -14,7 +14,7 @@ export const categoryNames: Record<Category, string> = {
 
 export const courseText = {
   myCourses: 'My Courses',
-  greeting: (name: string): string => `Hello, ${name}`,
+  greeting: (name: string): string => `Hello, ${embed(name)}`,
   noCourses: 'No courses yet — your institution must grant access.',
   noCoursesHint: 'A course appears here as soon as you are enrolled.',
   firstCourse: 'No courses yet',

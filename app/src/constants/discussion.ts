@@ -1,4 +1,4 @@
-import { formatCount } from '../lib/format';
+import { embed, formatCount } from '../lib/format';
 
 const undoable = 'It is removed for everyone, and this cannot be undone.';
 
@@ -88,7 +88,7 @@ export const noteText = {
   playFrom: (clock: string): string => `Play from ${clock}`,
   queued: 'Saved on this device. It is sent when you are back online.',
   keptBoth: (title: string): string =>
-    `This note was also edited elsewhere. Your text is kept as “${title}”.`,
+    `This note was also edited elsewhere. Your text is kept as “${embed(title)}”.`,
 } as const;
 
 export const outboxText = {

@@ -1,4 +1,4 @@
-import { formatCount } from '../lib/format';
+import { embed, formatCount } from '../lib/format';
 
 export const gradeText = {
   total: 'Course total',
@@ -39,20 +39,19 @@ export const gradeText = {
   clearHint: 'Leave it empty for no score.',
   overrideHint: "A score entered here replaces the quiz's. Leave it empty to use the best attempt.",
   saveNext: 'Save and next',
-  keepEditing: 'Keep editing',
 
   post: 'Post to students',
   unpost: 'Hide from students',
   releaseFirst: 'Release the quiz to post this',
   askPost: (title: string, blanks: number) =>
     ({
-      title: `Post ${title}?`,
+      title: `Post ${embed(title)}?`,
       message: `Students are notified, and it counts in their totals.${blanks > 0 ? ` It has no score for ${formatCount(blanks, 'student')}, which counts as 0.` : ''}`,
       action: 'Post',
     }) as const,
   askRemove: (title: string) =>
     ({
-      title: `Delete ${title}?`,
+      title: `Delete ${embed(title)}?`,
       message: 'Its scores go with it. This cannot be undone.',
       action: 'Delete',
       danger: true,

@@ -1,7 +1,7 @@
 import type { UserRole } from '@vlm/contract/auth';
 import type { RosterRow } from '@vlm/contract/members';
 import type { Question } from '../lib/feedback';
-import { formatCount } from '../lib/format';
+import { embed, formatCount } from '../lib/format';
 
 export const roleNames: Record<UserRole, string> = {
   student: 'Student',
@@ -28,7 +28,7 @@ export const memberText = {
   name: 'Name',
   role: 'Role',
   roleHint: 'Instructors can create courses. Admins manage members and every course.',
-  codeTitle: (name: string): string => `Link for ${name}`,
+  codeTitle: (name: string): string => `Link for ${embed(name)}`,
   mailed: (email: string): string => `A mail is on its way to ${email}. You can also pass on this link.`,
   notMailed:
     'This server sends no mail, so pass on this link yourself. It works once, and is not shown again.',
@@ -38,7 +38,6 @@ export const memberText = {
   copied: 'Copied',
   done: 'Done',
 
-  courses: 'Courses',
   enrolledTab: 'Enrolled',
   allCourses: 'All courses',
   searchCourses: 'Search courses',
@@ -54,18 +53,19 @@ export const memberText = {
   revoked: 'Enrolment revoked.',
   undo: 'Undo',
 
+  rename: 'Rename',
   newInvite: 'New invitation',
   resetPassword: 'Reset password',
   remove: 'Delete account',
   confirmRemove: (name: string): Question => ({
-    title: `Delete the account of ${name}?`,
+    title: `Delete the account of ${embed(name)}?`,
     message:
       'Their notes and quiz attempts are erased, and their messages show "Deleted user". This cannot be undone.',
     action: 'Delete account',
     danger: true,
   }),
   confirmAdmin: (name: string): Question => ({
-    title: `Make ${name} an admin?`,
+    title: `Make ${embed(name)} an admin?`,
     message: 'They will be able to manage every member and every course.',
     action: 'Make admin',
   }),
@@ -87,7 +87,7 @@ export const rosterText = {
   paste: 'Or paste rows from a spreadsheet',
   example: 'name, email, role',
   tooLarge: 'That file is larger than 10 MB. Split the roster.',
-  intoCourse: (name: string): string => `Everyone listed is enrolled in ${name}.`,
+  intoCourse: (name: string): string => `Everyone listed is enrolled in ${embed(name)}.`,
   noCourse: 'To enrol them too, start the import from the people page of a course.',
   reinvite: 'Invite again',
   reinviteHint: 'People listed who have not joined yet get a new link.',

@@ -157,6 +157,7 @@ export const resultText = {
 } as const;
 
 export const editorText = {
+  notAllowed: "Only the course's instructors can write quizzes",
   title: 'Title',
   timeLimit: 'Time limit (minutes)',
   attempts: 'Attempts allowed',

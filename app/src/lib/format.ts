@@ -23,6 +23,11 @@ export function formatBytes(bytes: number): string {
 export const formatCount = (count: number, one: string, many = `${one}s`): string =>
   `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
 
+const rightToLeft = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** A user's words inside a sentence of ours. Unmarked, right-to-left ones would take its numbers and punctuation along. */
+export const embed = (words: string): string => (rightToLeft.test(words) ? `\u2068${words}\u2069` : words);
+
 export const formatDate = (moment: Moment): string => format(moment, 'd MMM yyyy');
 export const formatTime = (moment: Moment): string => format(moment, 'HH:mm');
 export const formatDateTime = (moment: Moment): string => format(moment, 'd MMM yyyy, HH:mm');

@@ -44,6 +44,9 @@ const listedTargets: Partial<Record<CourseTab, Notification['targetType']>> = {
   Files: 'file',
 };
 
+/** The narrowest window that holds the names of all seven tabs. */
+const LABELS_FIT = 300;
+
 function Scene({
   courseId,
   tab,
@@ -73,6 +76,7 @@ function CourseTabs({ course }: { course: Course }): ReactElement {
         tabBarActiveTintColor: colors.primaryDeep,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
+        tabBarShowLabel: width >= LABELS_FIT,
         tabBarLabelStyle: styles.label,
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: 58 + bottom, paddingHorizontal: Math.max(0, (width - sizes.page) / 2) },

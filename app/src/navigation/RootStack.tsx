@@ -6,7 +6,7 @@ import { courseText } from '../constants/courses';
 import { useIsSignedIn } from '../contexts/session';
 import { showSnack } from '../lib/feedback';
 import { navigationTheme } from '../lib/themes';
-import { AccountScreen } from '../screens/AccountScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
 import { AnnouncementsScreen } from '../screens/AnnouncementsScreen';
 import { ChannelEditorScreen } from '../screens/ChannelEditorScreen';
 import { DeletedChannelsScreen } from '../screens/DeletedChannelsScreen';
@@ -65,7 +65,7 @@ const signedInScreens = (
     <Stack.Screen name="Storage" component={StorageScreen} />
     <Stack.Screen name="DeletedChannels" component={DeletedChannelsScreen} />
     <Stack.Screen name="Notifications" component={NotificationsScreen} />
-    <Stack.Screen name="Account" component={AccountScreen} />
+    <Stack.Screen name="Account" component={ProfileScreen} />
     <Stack.Screen name="Members" component={MembersScreen} />
     <Stack.Screen name="Member" component={MemberScreen} />
     <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>

@@ -1,6 +1,8 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { CrashGuard } from '../components/ui/CrashGuard';
 import { Feedback } from '../components/ui/Feedback';
+import { useFocusRecovery } from '../components/ui/focus';
 import { useIsSignedIn } from '../contexts/session';
 import { useMarkSeen } from '../hooks/notifications';
 import { NotificationBanner } from '../screens/parts/NotificationBanner';
@@ -18,9 +20,10 @@ function Notices(): ReactElement | null {
 export function ScreenLayer({ children }: { children: ReactNode }): ReactElement {
   const focused = useIsFocused();
   const isSignedIn = useIsSignedIn();
+  useFocusRecovery(focused);
   return (
     <>
-      {children}
+      <CrashGuard>{children}</CrashGuard>
       {focused && isSignedIn && <Notices />}
       {focused && <Feedback />}
     </>

@@ -25,6 +25,7 @@ import {
 import { channelText as text } from '../constants/channel';
 import { commonText } from '../constants/common';
 import { categoryNames, courseText } from '../constants/courses';
+import { useSession } from '../contexts/session';
 import { useRouteMutation } from '../hooks/api';
 import { useCourse } from '../hooks/courses';
 import { useLeaveGuard, useSchemaForm } from '../hooks/forms';
@@ -181,11 +182,12 @@ function ChannelForm({
 export function ChannelEditorScreen({ navigation, route }: ScreenProps<'ChannelEditor'>): ReactElement {
   const courseId = route.params?.courseId;
   const query = useCourse(courseId);
-  if (!courseId || query.data?.myRole === 'instructor')
+  const { role } = useSession().user;
+  if (courseId ? query.data?.myRole === 'instructor' : role !== 'student')
     return <ChannelForm course={query.data} navigation={navigation} />;
   return (
     <Screen modal title={courseText.editChannel}>
-      {query.data ? (
+      {query.data || !courseId ? (
         <EmptyState icon="lock-closed-outline" title={text.notAllowed} />
       ) : (
         <QueryStatus query={query} />

@@ -6,7 +6,6 @@ import { Bubble } from '../components/discussion/Bubble';
 import { Composer } from '../components/discussion/Composer';
 import { Refusal } from '../components/discussion/Delivery';
 import { Button, Column, List, Stack } from '../components/ui';
-import { OrderedCell } from '../components/ui/OrderedCell';
 import { chatText as text } from '../constants/discussion';
 import { useSession } from '../contexts/session';
 import { useRouteMutation } from '../hooks/api';
@@ -62,8 +61,6 @@ export function ChatScreen({ courseId }: TabProps): ReactElement {
         // The list finds its end only when it is first laid out.
         key={String(hasMessages)}
         ref={list}
-        tabIndex={0}
-        CellRendererComponent={OrderedCell}
         query={query}
         items={messages}
         maintainVisibleContentPosition={hasMessages ? keepsToTheEnd : undefined}

@@ -14,7 +14,6 @@ function MyGrades({ courseId }: TabProps): ReactElement {
     <List
       query={grades}
       items={grades.items}
-      tabIndex={0}
       header={
         total !== undefined && (
           <Card title={text.total}>

@@ -28,10 +28,12 @@ import { useDebounced } from '../hooks/forms';
 import { memberQueries, useSetEnrolment } from '../hooks/members';
 import { confirm } from '../lib/feedback';
 import type { ScreenProps } from '../navigation/routes';
+import { RenameDialog } from './parts/RenameDialog';
 
 function Profile({ member }: { member: Member }): ReactElement {
   const navigation = useNavigation();
   const isSelf = useSession().user.id === member.id;
+  const [renaming, setRenaming] = useState(false);
   const params = { id: member.id };
   const update = useRouteMutation(memberRoutes.update, {
     refresh: memberQueries,
@@ -52,7 +54,7 @@ function Profile({ member }: { member: Member }): ReactElement {
   }
 
   return (
-    <Card>
+    <Card title={member.displayName}>
       <Inline wrap>
         <Text selectable color="subtle">
           {member.email}
@@ -61,28 +63,38 @@ function Profile({ member }: { member: Member }): ReactElement {
       </Inline>
       <Notice tone="danger" title={text.mailFailed} text={member.mailError ?? undefined} />
       <RoleChoice value={member.role} onChange={setRole} />
-      {!isSelf && (
-        <Inline wrap>
-          <Button
-            compact
-            kind="secondary"
-            icon="key-outline"
-            label={member.joined ? text.resetPassword : text.newInvite}
-            loading={reissue.isPending}
-            onPress={() => reissue.mutate({ params })}
-          />
-          <Button
-            compact
-            kind="secondary"
-            icon="trash-outline"
-            label={text.remove}
-            loading={remove.isPending}
-            onPress={async () =>
-              (await confirm(text.confirmRemove(member.displayName))) && remove.mutate({ params })
-            }
-          />
-        </Inline>
-      )}
+      <Inline wrap>
+        <Button
+          compact
+          kind="secondary"
+          icon="create-outline"
+          label={text.rename}
+          onPress={() => setRenaming(true)}
+        />
+        {!isSelf && (
+          <>
+            <Button
+              compact
+              kind="secondary"
+              icon="key-outline"
+              label={member.joined ? text.resetPassword : text.newInvite}
+              loading={reissue.isPending}
+              onPress={() => reissue.mutate({ params })}
+            />
+            <Button
+              compact
+              kind="secondary"
+              icon="trash-outline"
+              label={text.remove}
+              loading={remove.isPending}
+              onPress={async () =>
+                (await confirm(text.confirmRemove(member.displayName))) && remove.mutate({ params })
+              }
+            />
+          </>
+        )}
+      </Inline>
+      {renaming && <RenameDialog member={member} onClose={() => setRenaming(false)} />}
       {reissue.data && (
         <Dialog visible title={text.codeTitle(member.displayName)} onClose={reissue.reset}>
           <InviteLink issued={reissue.data} />
@@ -149,7 +161,7 @@ function Enrolments({ member }: { member: Member }): ReactElement {
 export function MemberScreen({ route }: ScreenProps<'Member'>): ReactElement {
   const query = useRouteQuery(memberRoutes.get, { params: { id: route.params.userId } });
   return (
-    <Screen title={query.data?.displayName ?? text.member}>
+    <Screen title={text.member} subtitle={query.data?.displayName}>
       <QueryView query={query}>{(member) => <Enrolments member={member} />}</QueryView>
     </Screen>
   );

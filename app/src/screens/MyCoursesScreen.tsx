@@ -75,7 +75,9 @@ export function MyCoursesScreen({ navigation }: ScreenProps<'MyCourses'>): React
         gap="ms"
         header={
           <>
-            <Text variant="heading">{text.greeting(user.displayName)}</Text>
+            <Text variant="heading" numberOfLines={2}>
+              {text.greeting(user.displayName)}
+            </Text>
             {tools}
             <UnsentNotice />
           </>

@@ -1,15 +1,17 @@
 import type { Note } from '@vlm/contract/notes';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Refusal } from '../components/discussion/Delivery';
 import { Markdown } from '../components/discussion/Markdown';
 import { NoteByline } from '../components/discussion/NoteByline';
-import { Card, IconButton, QueryView, Row, Screen, Text } from '../components/ui';
+import { IconButton, QueryView, Row, Screen, Text } from '../components/ui';
 import { noteText as text } from '../constants/discussion';
 import { useSession } from '../contexts/session';
 import { useCourse } from '../hooks/courses';
 import { deleteNote, useNote } from '../hooks/notes';
 import { draftActions, report } from '../hooks/outbox';
 import { confirm } from '../lib/feedback';
+import { colors } from '../lib/tokens';
 import type { ScreenProps } from '../navigation/routes';
 import { PlayFromNote } from './parts/PlayFromNote';
 
@@ -36,35 +38,35 @@ export function NoteScreen({ route, navigation }: ScreenProps<'Note'>): ReactEle
   );
 
   return (
-    <Screen
-      scroll
-      title={text.note}
-      subtitle={course?.name}
-      home={{ courseId, tab: 'Notes' }}
-      actions={actions}
-    >
+    <Screen title={text.note} subtitle={course?.name} home={{ courseId, tab: 'Notes' }} actions={actions}>
       <QueryView query={query}>
         {(note) => (
-          <>
-            <Refusal write={note.queued} actions={draftActions} />
-            <Card>
-              <Text selectable variant="heading" heading={2}>
-                {note.title}
-              </Text>
-              <NoteByline note={note} marksShared={!!own && !!course?.settings.notesSharingEnabled} />
-              {note.videoId && (
-                <Row
-                  inset
-                  icon="videocam"
-                  title={note.videoTitle ?? text.linkedVideo}
-                  actions={<PlayFromNote note={note} />}
-                />
-              )}
-              <Markdown source={note.body} />
-            </Card>
-          </>
+          <View style={styles.paper}>
+            <Markdown
+              source={note.body}
+              header={
+                <>
+                  <Refusal write={note.queued} actions={draftActions} />
+                  <Text selectable variant="heading" heading={2}>
+                    {note.title}
+                  </Text>
+                  <NoteByline note={note} marksShared={!!own && !!course?.settings.notesSharingEnabled} />
+                  {note.videoId && (
+                    <Row
+                      inset
+                      icon="videocam"
+                      title={note.videoTitle ?? text.linkedVideo}
+                      actions={<PlayFromNote note={note} />}
+                    />
+                  )}
+                </>
+              }
+            />
+          </View>
         )}
       </QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ paper: { flex: 1, backgroundColor: colors.surface } });

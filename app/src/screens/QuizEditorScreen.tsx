@@ -5,7 +5,7 @@ import { Controller, useFieldArray } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { DateTimeField } from '../components/quizzes/DateTimeField';
 import { QuestionEditor } from '../components/quizzes/QuestionEditor';
-import { Button, Card, Field, Inline, Notice, QueryStatus, Screen, Text } from '../components/ui';
+import { Button, Card, EmptyState, Field, Inline, Notice, QueryStatus, Screen, Text } from '../components/ui';
 import { commonText } from '../constants/common';
 import { quizText, resultText, editorText as text } from '../constants/quizzes';
 import { useOnline } from '../contexts/connection';
@@ -65,7 +65,7 @@ function Editor({ courseId, quiz }: { courseId: string; quiz?: Quiz }): ReactEle
     >
       <Card>
         <Field control={control} name="title" label={text.title} />
-        <Inline gap="md" style={styles.pair}>
+        <Inline gap="md" wrap style={styles.pair}>
           <Field
             control={control}
             name="timeLimitMin"
@@ -129,14 +129,23 @@ function Editor({ courseId, quiz }: { courseId: string; quiz?: Quiz }): ReactEle
 
 export function QuizEditorScreen({ route }: ScreenProps<'QuizEditor'>): ReactElement {
   const { courseId, quizId } = route.params;
-  useCourse(courseId);
+  const course = useCourse(courseId);
   const query = useQuiz(quizId);
-  if (!quizId || query.data) return <Editor courseId={courseId} quiz={query.data} />;
+  const role = course.data?.myRole;
+  if (role === 'instructor' && (!quizId || query.data))
+    return <Editor courseId={courseId} quiz={query.data} />;
   return (
-    <Screen modal title={quizText.editQuiz} home={{ courseId, tab: 'Quizzes' }}>
-      <QueryStatus query={query} />
+    <Screen modal title={quizId ? quizText.editQuiz : quizText.newQuiz} home={{ courseId, tab: 'Quizzes' }}>
+      {role === 'student' ? (
+        <EmptyState icon="lock-closed-outline" title={text.notAllowed} />
+      ) : (
+        <QueryStatus query={role ? query : course} />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' }, half: { flex: 1 } });
+const styles = StyleSheet.create({
+  pair: { alignItems: 'flex-start' },
+  half: { flexGrow: 1, maxWidth: '100%', flexBasis: 140 },
+});

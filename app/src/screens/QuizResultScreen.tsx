@@ -27,12 +27,6 @@ function Score({
   );
 }
 
-const notReleased = {
-  icon: 'hourglass-outline',
-  title: text.notReleased,
-  message: text.notReleasedHint,
-} as const;
-
 export function QuizResultScreen({ route }: ScreenProps<'QuizResult'>): ReactElement {
   const query = useAttempt(route.params.attemptId);
   const courseId = query.data?.courseId;
@@ -46,9 +40,7 @@ export function QuizResultScreen({ route }: ScreenProps<'QuizResult'>): ReactEle
               query={query}
               items={attempt.questions}
               gap="md"
-              tabIndex={0}
               header={<Score attempt={attempt} />}
-              empty={notReleased}
               renderItem={(question, at) => (
                 <QuestionResult
                   position={at + 1}
@@ -59,7 +51,7 @@ export function QuizResultScreen({ route }: ScreenProps<'QuizResult'>): ReactEle
               )}
             />
           ) : (
-            <EmptyState {...notReleased} />
+            <EmptyState icon="hourglass-outline" title={text.notReleased} message={text.notReleasedHint} />
           )
         }
       </QueryView>

@@ -15,6 +15,7 @@ import {
   QueryStatus,
   Screen,
   Text,
+  useRoom,
 } from '../components/ui';
 import { quizText, takingText as text } from '../constants/quizzes';
 import { useOnline } from '../contexts/connection';
@@ -50,7 +51,7 @@ function SaveStatus({ unsaved, failure, online }: Taking & { online: boolean }):
   return (
     <Inline gap="xs" role={color === 'danger' ? 'alert' : undefined}>
       <Icon name={icon} size={16} color={color} />
-      <Text variant="small" color={color}>
+      <Text variant="small" color={color} style={styles.shrink}>
         {words}
       </Text>
     </Inline>
@@ -92,6 +93,7 @@ function Sitting({ attempt, query }: { attempt: Attempt; query: UseQueryResult<A
   const { questions, quizTitle, courseId } = attempt;
   const taking = useTaking(attempt, query);
   const online = useOnline();
+  const { narrow } = useRoom();
   useLeaveGuard(taking.unsaved.length > 0 && !taking.over);
   const blanks = questions.filter(({ id }) => !taking.values[id]?.join('').trim());
   const [at, setAt] = useState(() => (blanks[0] ? questions.indexOf(blanks[0]) : 0));
@@ -106,34 +108,31 @@ function Sitting({ attempt, query }: { attempt: Attempt; query: UseQueryResult<A
       </Screen>
     );
 
-  const footer = (
-    <>
-      <SaveStatus {...taking} online={online} />
-      <Inline>
-        <Button
-          kind="secondary"
-          label={text.previous}
-          disabled={at === 0}
-          onPress={() => setAt(at - 1)}
-          style={styles.grow}
-        />
-        <Button
-          kind={isLast ? 'secondary' : 'primary'}
-          label={text.next}
-          disabled={isLast}
-          onPress={() => setAt(at + 1)}
-          style={styles.grow}
-        />
-        <Button
-          kind={isLast ? 'primary' : 'secondary'}
-          label={text.submit}
-          loading={taking.submitting}
-          disabled={!online}
-          onPress={async () => (await confirm(text.askSubmit(blanks.length))) && taking.submit()}
-          style={styles.grow}
-        />
-      </Inline>
-    </>
+  const buttons = (
+    <Inline wrap>
+      <Button
+        kind="secondary"
+        label={text.previous}
+        disabled={at === 0}
+        onPress={() => setAt(at - 1)}
+        style={styles.grow}
+      />
+      <Button
+        kind={isLast ? 'secondary' : 'primary'}
+        label={text.next}
+        disabled={isLast}
+        onPress={() => setAt(at + 1)}
+        style={styles.grow}
+      />
+      <Button
+        kind={isLast ? 'primary' : 'secondary'}
+        label={text.submit}
+        loading={taking.submitting}
+        disabled={!online}
+        onPress={async () => (await confirm(text.askSubmit(blanks.length))) && taking.submit()}
+        style={styles.grow}
+      />
+    </Inline>
   );
   const answered = questions.length - blanks.length;
   return (
@@ -141,7 +140,12 @@ function Sitting({ attempt, query }: { attempt: Attempt; query: UseQueryResult<A
       {...frame}
       subtitle={text.position(at + 1, questions.length)}
       actions={<Countdown seconds={taking.secondsLeft} />}
-      footer={footer}
+      footer={
+        <>
+          <SaveStatus {...taking} online={online} />
+          {!narrow && buttons}
+        </>
+      }
     >
       <Page key={question.id}>
         <ProgressBar
@@ -158,6 +162,7 @@ function Sitting({ attempt, query }: { attempt: Attempt; query: UseQueryResult<A
           disabled={!online || taking.submitting}
           onChange={(value) => taking.answer(question.id, value, question.type === 'short')}
         />
+        {narrow && buttons}
       </Page>
     </Screen>
   );
@@ -179,6 +184,7 @@ export function QuizTakingScreen({ route }: ScreenProps<'QuizTaking'>): ReactEle
 }
 
 const styles = StyleSheet.create({
-  grow: { flexGrow: 1, flexShrink: 1 },
+  grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
   digits: { fontVariant: ['tabular-nums'] },
 });

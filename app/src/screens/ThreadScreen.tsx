@@ -8,7 +8,6 @@ import { Composer } from '../components/discussion/Composer';
 import { Refusal } from '../components/discussion/Delivery';
 import { ThreadCard } from '../components/discussion/ThreadCard';
 import { Card, IconButton, Inline, List, Menu, Page, QueryView, Screen, Text } from '../components/ui';
-import { OrderedCell } from '../components/ui/OrderedCell';
 import { boardText as text } from '../constants/discussion';
 import { useRouteMutation } from '../hooks/api';
 import { mayPost, useReplies, useThread } from '../hooks/board';
@@ -69,8 +68,6 @@ function Replies(props: { thread: Thread; teaches: boolean; ref: Ref<ReplyList> 
     <List
       {...useReplies(thread)}
       ref={ref}
-      tabIndex={0}
-      CellRendererComponent={OrderedCell}
       header={<ThreadCard whole thread={thread} />}
       empty={{ icon: 'chatbubble-outline', title: text.noReplies }}
       renderItem={(reply) => (

@@ -20,7 +20,7 @@ export function Bubble({ message, own, onDelete }: Props): ReactElement {
   return (
     <View style={[styles.row, own && styles.ownRow]}>
       <View style={[styles.bubble, own && styles.own]}>
-        <Inline style={styles.head}>
+        <Inline wrap style={styles.head}>
           <Text variant="caption" color="primaryDeep" numberOfLines={1} style={styles.name}>
             {authorName}
           </Text>
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   ownRow: { flexDirection: 'row-reverse' },
   bubble: {
+    flexShrink: 1,
     maxWidth: '85%',
     paddingHorizontal: space.ms,
     paddingVertical: space.sm,
@@ -63,7 +64,7 @@ const styles = StyleSheet.create({
   },
   own: { borderColor: colors.tintStrong, backgroundColor: colors.tintStrong },
   // As high with a badge as with a time, so that nothing moves when a message is delivered.
-  head: { minHeight: 22 },
+  head: { minHeight: 22, rowGap: 0, alignContent: 'center' },
   name: { flexShrink: 1 },
   deleted: { fontStyle: 'italic' },
 });

@@ -1,9 +1,17 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { Linking, Platform, Text as PlainText, View } from 'react-native';
-import Rendered, { MarkdownIt, renderRules, type RenderRules } from 'react-native-markdown-display';
+import Rendered, {
+  type ASTNode,
+  MarkdownIt,
+  parser as parse,
+  renderRules,
+  type RenderRules,
+} from 'react-native-markdown-display';
 import { messageOf } from '../../lib/errors';
 import { showSnack } from '../../lib/feedback';
 import { colors, fonts, radius, space, typography } from '../../lib/tokens';
+import { List, Text } from '../ui';
+import { piecesOf } from './markdownPieces';
 
 // An image would tell its author's server who reads the note. With them off, one shows as a link. HTML stays text.
 const parser = MarkdownIt({ linkify: true }).disable('image');
@@ -44,9 +52,9 @@ const rules: RenderRules = {
   list_item: (node, children, parents, styles, inherited) =>
     renderRules.list_item?.(node, children, parents.slice(0, 1), styles, inherited),
   textgroup: ({ key }, children, _parents, styles) => (
-    <PlainText key={key} selectable style={styles.textgroup}>
+    <Text key={key} selectable style={styles.textgroup}>
       {children}
-    </PlainText>
+    </Text>
   ),
   // The note's own title is level 2.
   ...Object.fromEntries(levels.map((level) => [`heading${level}`, heading(Math.min(6, level + 2))])),
@@ -63,7 +71,7 @@ const code = {
 const look = {
   body: { ...typography.body, color: colors.text, gap: space.ms },
   paragraph: { marginTop: 0, marginBottom: 0 },
-  textgroup: { flexShrink: 1 },
+  textgroup: { flexGrow: 1, flexShrink: 1 },
   ...Object.fromEntries(
     levels.map((level) => [`heading${level}`, level <= 2 ? typography.title : typography.strong]),
   ),
@@ -79,10 +87,21 @@ const look = {
   th: { fontFamily: fonts.semibold },
 } as const;
 
-export function Markdown({ source }: { source: string }): ReactElement {
+// The library also takes a parsed tree in place of text, which its types leave out.
+const treeOf = (source: string): ASTNode[] => parse(source, (nodes) => nodes as never, parser);
+
+/** A document that scrolls beneath its `header`. It fills its parent. */
+export function Markdown({ source, header }: { source: string; header?: ReactNode }): ReactElement {
   return (
-    <Rendered markdownit={parser} rules={rules} style={look}>
-      {source}
-    </Rendered>
+    <List
+      items={useMemo(() => piecesOf(treeOf(source)), [source])}
+      header={header}
+      gap="ms"
+      renderItem={(nodes) => (
+        <Rendered markdownit={parser} rules={rules} style={look}>
+          {nodes as never}
+        </Rendered>
+      )}
+    />
   );
 }

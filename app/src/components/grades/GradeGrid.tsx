@@ -1,14 +1,14 @@
 import type { ListedGradeItem, RosterRow } from '@vlm/contract/grades';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { gradeText as text } from '../../constants/grades';
 import { colors, space } from '../../lib/tokens';
-import { IconButton, Inline, Menu, type MenuItem, Text, Touchable } from '../ui';
+import { IconButton, Inline, Menu, type MenuItem, Text, Touchable, useRoom } from '../ui';
 
 const NAME_WIDTH = 130;
 const CELL_WIDTH = 104;
 
-/** How many score columns fit beside the names. The rest are paged, so names and headings never scroll away. */
+/** How many score columns fit beside the names, at the usual text size. The rest are paged, so names and headings never scroll away. */
 export const columnsFitting = (width: number): number =>
   Math.max(1, Math.floor((width - Math.max(NAME_WIDTH, width / 4)) / CELL_WIDTH));
 
@@ -21,8 +21,13 @@ interface HeadProps {
   menuOf(item: ListedGradeItem): (MenuItem | false)[];
 }
 
+function useCellStyle(): StyleProp<ViewStyle> {
+  return [styles.cell, { width: CELL_WIDTH * useRoom().fontScale }];
+}
+
 export function GridHead({ items, first, count, onTurn, menuOf }: HeadProps): ReactElement {
   const shown = items.slice(first, first + count);
+  const cell = useCellStyle();
   const last = first + shown.length;
   return (
     <View style={[styles.row, styles.head]}>
@@ -32,7 +37,7 @@ export function GridHead({ items, first, count, onTurn, menuOf }: HeadProps): Re
             <Text variant="caption" color="subtle">
               {text.range(first + 1, last, items.length)}
             </Text>
-            <Inline gap="xs" style={styles.turns}>
+            <Inline wrap style={styles.turns}>
               <IconButton
                 icon="chevron-back"
                 label={text.earlier}
@@ -54,7 +59,7 @@ export function GridHead({ items, first, count, onTurn, menuOf }: HeadProps): Re
         )}
       </View>
       {shown.map((item) => (
-        <View key={item.id} style={[styles.cell, styles.heading]}>
+        <View key={item.id} style={[cell, styles.heading]}>
           <Text variant="caption" numberOfLines={2} style={styles.title}>
             {item.title}
           </Text>
@@ -82,6 +87,7 @@ interface RowProps {
 }
 
 export function GridRow({ row, items, onOpen }: RowProps): ReactElement {
+  const cell = useCellStyle();
   return (
     <View style={styles.row}>
       <View style={styles.name}>
@@ -99,7 +105,7 @@ export function GridRow({ row, items, onOpen }: RowProps): ReactElement {
             key={item.id}
             aria-label={text.cell(row.displayName, item.title, score)}
             onPress={() => onOpen(item)}
-            style={[styles.cell, styles.score]}
+            style={[cell, styles.score]}
           >
             <Text color={score === undefined ? 'muted' : 'text'}>{score ?? '–'}</Text>
           </Touchable>
@@ -120,11 +126,11 @@ const styles = StyleSheet.create({
   },
   head: { borderTopWidth: 1, backgroundColor: colors.inset },
   name: { flex: 1, justifyContent: 'center', paddingHorizontal: space.ms, paddingVertical: space.xs },
-  turns: { marginStart: -space.ms },
-  cell: { width: CELL_WIDTH, borderStartWidth: 1, borderColor: colors.border },
+  turns: { gap: 0, marginHorizontal: -space.ms },
+  cell: { maxWidth: '50%', borderStartWidth: 1, borderColor: colors.border },
   heading: { justifyContent: 'space-between', paddingStart: space.sm, paddingTop: space.sm },
   title: { paddingEnd: space.xs },
-  status: { flexDirection: 'row', alignItems: 'center' },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   score: { alignItems: 'center', justifyContent: 'center' },
-  grow: { flex: 1 },
+  grow: { flexGrow: 1 },
 });

@@ -3,8 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { commonText } from '../../constants/common';
 import { gradeText as text } from '../../constants/grades';
 import { messageOf } from '../../lib/errors';
-import { Button, Input } from '../ui';
-import { FormDialog } from '../FormDialog';
+import { Button, FormDialog, Input } from '../ui';
 
 interface Props {
   /** Names what is being scored. When it changes, the field starts afresh. */

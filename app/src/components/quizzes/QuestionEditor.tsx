@@ -53,7 +53,7 @@ function Options({ control, index, type }: Place & { type: 'single' | 'multi' })
             ? (['radio-button-off', 'radio-button-on'] as const)
             : (['square-outline', 'checkbox'] as const);
         return (
-          <Inline key={at} gap="xs" style={styles.top}>
+          <Inline key={at} gap="xs" wrap style={styles.top}>
             <Touchable
               role={type === 'single' ? 'radio' : 'checkbox'}
               aria-label={text.isCorrect(at + 1)}
@@ -108,8 +108,8 @@ export function QuestionEditor({ control, index, count, onMove, onRemove }: Prop
   return (
     <Card>
       <Stack gap="ms" role="group" aria-label={name}>
-        <Inline gap="xs">
-          <Text variant="title" heading={2} style={styles.grow}>
+        <Inline gap="xs" wrap>
+          <Text variant="title" heading={2} style={styles.name}>
             {name}
           </Text>
           <IconButton
@@ -158,7 +158,8 @@ export function QuestionEditor({ control, index, count, onMove, onRemove }: Prop
 }
 
 const styles = StyleSheet.create({
-  grow: { flex: 1 },
+  name: { flexGrow: 1 },
+  grow: { flex: 1, flexBasis: 80 },
   top: { alignItems: 'flex-start' },
   mark: { width: sizes.touch, height: sizes.touch, alignItems: 'center', justifyContent: 'center' },
 });

@@ -66,8 +66,8 @@ export function QuestionResult(props: AnswerProps & { position: number; mark: nu
   const tone = mark === question.points ? 'success' : mark === 0 ? 'danger' : 'warning';
   return (
     <Card>
-      <Inline>
-        <Text variant="label" color="subtle" heading={2} style={styles.grow}>
+      <Inline wrap style={styles.head}>
+        <Text variant="label" color="subtle" heading={2}>
           {text.question(position)}
         </Text>
         <Badge tone={tone} label={mark === null ? text.waiting : quizText.outOf(mark, question.points)} />
@@ -77,4 +77,8 @@ export function QuestionResult(props: AnswerProps & { position: number; mark: nu
   );
 }
 
-const styles = StyleSheet.create({ grow: { flex: 1 }, line: { padding: space.ms, borderRadius: radius.sm } });
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  head: { justifyContent: 'space-between' },
+  line: { padding: space.ms, borderRadius: radius.sm },
+});

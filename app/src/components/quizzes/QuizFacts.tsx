@@ -42,14 +42,12 @@ export function QuizFacts({ quiz, phase, children }: Props): ReactElement {
   ];
   return (
     <Card>
-      <Inline>
-        <Text variant="title" heading={2} style={styles.grow}>
-          {quiz.title}
-        </Text>
-        <PhaseBadge phase={phase} />
-      </Inline>
+      <PhaseBadge phase={phase} />
+      <Text variant="title" heading={2}>
+        {quiz.title}
+      </Text>
       {facts.map(([icon, label, value]) => (
-        <Inline key={label}>
+        <Inline key={label} wrap>
           <Icon name={icon} size={18} />
           <Text variant="small" color="subtle">
             {label}
@@ -67,4 +65,4 @@ export function QuizFacts({ quiz, phase, children }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ grow: { flex: 1 }, value: { flex: 1, textAlign: 'right' } });
+const styles = StyleSheet.create({ value: { marginStart: 'auto' } });

@@ -14,9 +14,9 @@ export function Badge({ label, tone = 'neutral', icon }: Props): ReactElement {
   const { ground, ink } = tones[tone];
   return (
     <View style={styles.hug}>
-      <View style={[styles.badge, { backgroundColor: colors[ground] }]}>
+      <View style={[styles.badge, styles.shrink, { backgroundColor: colors[ground] }]}>
         {icon && <Icon name={icon} size={12} color={ink} />}
-        <Text variant="caption" color={ink}>
+        <Text variant="caption" color={ink} style={styles.shrink}>
           {label}
         </Text>
       </View>
@@ -25,7 +25,8 @@ export function Badge({ label, tone = 'neutral', icon }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hug: { flexDirection: 'row' },
+  hug: { flexDirection: 'row', maxWidth: '100%' },
+  shrink: { flexShrink: 1 },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
+    maxWidth: '100%',
     minHeight: sizes.touch,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

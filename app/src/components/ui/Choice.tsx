@@ -157,7 +157,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
     backgroundColor: colors.surface,
   },
-  chip: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.pill },
+  chip: {
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.pill,
+  },
   checked: { borderColor: colors.primary, backgroundColor: colors.tint },
   shrink: { flexShrink: 1 },
   grow: { flex: 1 },

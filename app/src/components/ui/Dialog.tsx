@@ -4,7 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../../constants/common';
 import { colors, radius, shadows, sizes, space } from '../../lib/tokens';
 import { IconButton } from './Button';
-import { Inline, scrollsByKeyboard } from './Layout';
+import { useFocusRecovery } from './focus';
+import { Inline } from './Layout';
+import { useRoom } from './room';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -15,23 +17,31 @@ interface SheetProps {
   onClosed?(): void;
   /** Takes most of the screen's height, for a `List`. */
   tall?: boolean;
+  /** Scrolls, title and all, when the children are too high. */
+  scroll?: boolean;
   /** Floats in the middle on a phone too. */
   centred?: boolean;
   children: ReactNode;
 }
 
 /** A panel over the screen: at its foot on a phone, in its middle on a wide one. */
-export function Sheet({
-  visible,
-  title,
-  onClose,
-  onClosed,
-  tall,
-  centred,
-  children,
-}: SheetProps): ReactElement {
+export function Sheet(props: SheetProps): ReactElement {
+  const { visible, title, onClose, onClosed, tall, scroll, centred, children } = props;
   const { top, bottom } = useSafeAreaInsets();
   const floats = useWindowDimensions().width > 600 || centred;
+  const { narrow } = useRoom();
+  useFocusRecovery(visible);
+  const content = (
+    <>
+      <Inline style={styles.head}>
+        <Text variant="title" heading={2} numberOfLines={scroll ? undefined : 2} style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" label={commonText.close} onPress={onClose} />
+      </Inline>
+      {children}
+    </>
+  );
   return (
     <Modal
       transparent
@@ -49,17 +59,18 @@ export function Sheet({
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <View style={[styles.place, floats && styles.middle, { paddingTop: top + space.md }]}>
+        <View
+          style={[
+            styles.place,
+            floats && styles.middle,
+            floats && narrow && styles.tight,
+            { paddingTop: top + space.md },
+          ]}
+        >
           <View
             style={[styles.panel, floats ? styles.floating : { paddingBottom: bottom }, tall && styles.tall]}
           >
-            <Inline style={styles.head}>
-              <Text variant="title" heading={2} numberOfLines={3} style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" label={commonText.close} onPress={onClose} />
-            </Inline>
-            {children}
+            {scroll ? <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView> : content}
           </View>
         </View>
       </KeyboardAvoidingView>
@@ -75,19 +86,15 @@ interface DialogProps extends Pick<SheetProps, 'visible' | 'title' | 'onClose'> 
 
 export function Dialog({ actions, children, ...rest }: DialogProps): ReactElement {
   return (
-    <Sheet centred {...rest}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.body}
-        {...scrollsByKeyboard}
-      >
+    <Sheet centred scroll {...rest}>
+      <View style={styles.body}>
         {children}
         {!!actions && (
           <Inline wrap style={styles.actions}>
             {actions}
           </Inline>
         )}
-      </ScrollView>
+      </View>
     </Sheet>
   );
 }
@@ -96,6 +103,7 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   place: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
   middle: { justifyContent: 'center', padding: space.md },
+  tight: { padding: space.xs },
   panel: {
     width: '100%',
     flexShrink: 1,
@@ -107,8 +115,8 @@ const styles = StyleSheet.create({
   },
   floating: { maxWidth: sizes.dialog, borderRadius: radius.lg },
   tall: { height: 640 },
-  head: { paddingStart: space.md, paddingEnd: space.xs, paddingVertical: space.sm },
-  title: { flex: 1 },
+  head: { alignItems: 'flex-start', paddingStart: space.md, paddingEnd: space.xs, paddingVertical: space.sm },
+  title: { flex: 1, paddingVertical: 10 },
   body: { gap: space.md, padding: space.md, paddingTop: space.xs },
   actions: { justifyContent: 'flex-end' },
 });

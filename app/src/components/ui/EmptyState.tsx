@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'center',
     gap: space.sm,
+    width: '100%',
     maxWidth: sizes.dialog,
     paddingHorizontal: space.md,
     paddingVertical: space.xxl,

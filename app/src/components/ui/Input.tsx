@@ -46,13 +46,21 @@ export interface InputProps extends TextInputProps, Labels {
   ref?: Ref<TextInput>;
 }
 
+const ring = (color: string): ViewStyle => ({ borderColor: color, boxShadow: `0 0 0 1px ${color}` });
+
 export function Input(props: InputProps): ReactElement {
   const { label, hideLabel, hint, error, containerStyle, icon, trailing, secureTextEntry, ...rest } = props;
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   return (
     <Labelled {...{ label, hideLabel, hint, error, containerStyle }}>
-      <View style={[inputStyles.box, focused && styles.focused, !!error && inputStyles.wrong]}>
+      <View
+        style={[
+          inputStyles.box,
+          !!error && inputStyles.wrong,
+          focused && ring(error ? colors.danger : colors.primary),
+        ]}
+      >
         {icon && <Icon name={icon} size={18} />}
         <TextInput
           aria-label={label}
@@ -150,7 +158,6 @@ export const inputStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   labelled: { gap: 6 },
-  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   text: {
     flex: 1,
     minWidth: 0,

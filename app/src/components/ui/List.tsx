@@ -24,7 +24,7 @@ interface Props<T> extends Omit<FlashListProps<T>, 'data' | 'renderItem' | 'chil
   query?: QueryState & Paging;
   /** Rows are recycled: state inside one passes to the next item, unless you give it a `key`. */
   renderItem(item: T, index: number): ReactNode;
-  empty: EmptyStateProps;
+  empty?: EmptyStateProps;
   /** Scrolls with the list, above and below it. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -67,7 +67,9 @@ export function List<T>(props: Props<T>): ReactElement {
             {items && <Notice tone="danger" text={query?.error?.message} action={retry} />}
           </Column>
         }
-        ListEmptyComponent={items || !query ? <EmptyState {...empty} /> : <QueryStatus query={query} />}
+        ListEmptyComponent={
+          items || !query ? empty && <EmptyState {...empty} /> : <QueryStatus query={query} />
+        }
         ListFooterComponent={
           <Column width={width} style={styles.foot}>
             {query?.isFetchingNextPage && <Spinner />}

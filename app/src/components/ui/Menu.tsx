@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
-import { type ColorName, space } from '../../lib/tokens';
+import { Platform, StyleSheet, View } from 'react-native';
+import { type ColorName, radius, space } from '../../lib/tokens';
 import { IconButton } from './Button';
 import { Sheet } from './Dialog';
 import { Icon, type IconName } from './Icon';
@@ -51,8 +51,8 @@ export function Menu({
   return (
     <>
       <IconButton icon={icon} color={color} size={20} label={label} onPress={() => setOpen(true)} />
-      <Sheet visible={open} title={title} onClose={() => setOpen(false)} onClosed={run}>
-        <ScrollView contentContainerStyle={styles.items}>
+      <Sheet scroll visible={open} title={title} onClose={() => setOpen(false)} onClosed={run}>
+        <View style={styles.items}>
           {items.map(
             (item) =>
               item && (
@@ -64,20 +64,21 @@ export function Menu({
                 </Touchable>
               ),
           )}
-        </ScrollView>
+        </View>
       </Sheet>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  items: { paddingBottom: space.sm },
+  items: { paddingHorizontal: space.sm, paddingBottom: space.sm },
   item: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     minHeight: 48,
-    paddingHorizontal: space.md,
+    padding: space.sm,
+    borderRadius: radius.sm,
   },
   label: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, tones } from '../../lib/tokens';
 import { Icon, type IconName } from './Icon';
+import { useRoom } from './room';
 import { Text } from './Text';
 
 const icons = {
@@ -22,15 +23,16 @@ interface Props {
 }
 
 export function Notice({ text, title, tone = 'info', icon, action }: Props): ReactElement | null {
+  const { narrow } = useRoom();
   if (!text) return null;
   const { ground, ink } = tones[tone];
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={[styles.notice, { backgroundColor: colors[ground] }]}
+      style={[styles.notice, narrow && styles.stacked, { backgroundColor: colors[ground] }]}
     >
       <Icon name={icon ?? icons[tone]} color={ink} />
-      <View style={styles.words}>
+      <View style={narrow ? styles.beneath : styles.words}>
         {!!title && (
           <Text variant="strong" color={ink}>
             {title}
@@ -53,5 +55,7 @@ const styles = StyleSheet.create({
     padding: space.ms,
     borderRadius: radius.sm,
   },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: space.xs },
+  beneath: { alignSelf: 'stretch' },
   words: { flex: 1 },
 });

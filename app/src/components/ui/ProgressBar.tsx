@@ -55,6 +55,6 @@ export function ProgressBar({ value, label, detail, color = 'primary', height = 
 
 const styles = StyleSheet.create({
   stack: { gap: space.xs },
-  words: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+  words: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   label: { flexShrink: 1 },
 });

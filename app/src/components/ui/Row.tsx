@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, radius, space, type Tone } from '../../lib/tokens';
 import { IconDisc, type IconName } from './Icon';
+import { useRoom } from './room';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,16 +27,20 @@ interface Props {
 export function Row(props: Props): ReactElement {
   const { title, subtitle, icon, tone, value, actions, inset, onPress, accessibilityLabel } = props;
   const Main = onPress ? Touchable : View;
+  const { narrow } = useRoom();
   return (
-    <View style={[styles.row, inset && styles.inset, props.style]}>
-      <Main {...(onPress && { onPress, 'aria-label': accessibilityLabel })} style={styles.main}>
-        {icon && <IconDisc name={icon} tone={tone} />}
-        <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
+    <View style={[styles.row, narrow && styles.stacked, inset && styles.inset, props.style]}>
+      <Main
+        {...(onPress && { onPress, 'aria-label': accessibilityLabel })}
+        style={[styles.main, narrow ? styles.stacked : styles.fill]}
+      >
+        {icon && !narrow && <IconDisc name={icon} tone={tone} />}
+        <View style={[styles.words, !narrow && styles.fill]}>
+          <Text variant="strong" style={styles.hug}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="small" color={inset || onPress ? 'subtle' : 'muted'} numberOfLines={2}>
+            <Text variant="small" color={inset || onPress ? 'subtle' : 'muted'} style={styles.hug}>
               {subtitle}
             </Text>
           )}
@@ -43,7 +48,7 @@ export function Row(props: Props): ReactElement {
         </View>
         {typeof value === 'string' ? <Text variant="label">{value}</Text> : value}
       </Main>
-      {!!actions && <View style={styles.actions}>{actions}</View>}
+      {!!actions && <View style={[styles.actions, narrow && styles.beneath]}>{actions}</View>}
     </View>
   );
 }
@@ -59,7 +64,6 @@ const styles = StyleSheet.create({
   },
   inset: { borderColor: colors.inset, backgroundColor: colors.inset },
   main: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.ms,
@@ -67,6 +71,11 @@ const styles = StyleSheet.create({
     padding: space.ms,
     borderRadius: radius.sm,
   },
-  words: { flex: 1, gap: 2 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: space.xs },
+  fill: { flex: 1 },
+  words: { gap: 2 },
+  // A short right-to-left text stays with the rest of the row.
+  hug: { alignSelf: 'flex-start' },
+  beneath: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   actions: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.xs },
 });

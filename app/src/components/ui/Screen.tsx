@@ -9,6 +9,7 @@ import type { CourseTab } from '../../navigation/routes';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Column, Inline, Page, type Width } from './Layout';
+import { useRoom } from './room';
 import { Text } from './Text';
 
 interface Props {
@@ -34,6 +35,9 @@ interface Props {
   children?: ReactNode;
 }
 
+/** With less than this left for the title, the actions move to a line of their own. */
+const TITLE_WIDTH = 72;
+
 function OfflineBanner(): ReactElement | null {
   if (useSyncExternalStore(onlineStore.subscribe, onlineStore.get)) return null;
   return (
@@ -48,6 +52,7 @@ function OfflineBanner(): ReactElement | null {
 
 function Header({ title, subtitle, actions, leading, modal, home, width }: Props): ReactElement {
   const navigation = useNavigation();
+  const { fontScale } = useRoom();
 
   function goBack(): void {
     if (home?.courseId && navigation.getState()?.routes.at(-2)?.name === 'MyCourses')
@@ -65,7 +70,7 @@ function Header({ title, subtitle, actions, leading, modal, home, width }: Props
           style={styles.back}
         />
       )}
-      <View style={styles.fill}>
+      <View style={[styles.titles, { flexBasis: TITLE_WIDTH * fontScale }]}>
         <Text variant="title" heading={1} numberOfLines={1}>
           {title}
         </Text>
@@ -75,7 +80,11 @@ function Header({ title, subtitle, actions, leading, modal, home, width }: Props
           </Text>
         )}
       </View>
-      <Inline gap="xs">{actions}</Inline>
+      {!!actions && (
+        <Inline gap="xs" style={styles.actions}>
+          {actions}
+        </Inline>
+      )}
     </Column>
   );
 }
@@ -116,7 +125,17 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   header: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: sizes.header },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.sm,
+    minHeight: sizes.header,
+    paddingVertical: space.xs,
+  },
+  titles: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
+  actions: { marginStart: 'auto' },
   back: { marginStart: -space.ms, marginEnd: -space.xs },
   offline: { justifyContent: 'center', padding: space.sm, backgroundColor: colors.dark },
   footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as PlainText, type TextProps } from 'react-native';
+import { Platform, Text as PlainText, StyleSheet, type TextProps } from 'react-native';
 import { type ColorName, colors, typography } from '../../lib/tokens';
 
 interface Props extends TextProps {
@@ -22,7 +22,22 @@ export function Text({
     <PlainText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
-      style={[typography[variant], { color: colors[color] }, center && { textAlign: 'center' }, style]}
+      style={[
+        styles.fits,
+        !('dir' in rest) && styles.byParagraph,
+        typography[variant],
+        { color: colors[color] },
+        center && styles.center,
+        style,
+      ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A word that is longer than the line breaks, and pushes nothing aside.
+  fits: { minWidth: 0, maxWidth: '100%' },
+  // Each paragraph runs in the direction of its first letter, as on a phone.
+  byParagraph: Platform.OS === 'web' ? ({ unicodeBidi: 'plaintext' } as object) : {},
+  center: { textAlign: 'center' },
+});

@@ -1,7 +1,6 @@
 import { type GradeItem, gradeItemFields, gradeRoutes } from '@vlm/contract/grades';
 import type { ReactElement } from 'react';
-import { FormDialog } from '../../components/FormDialog';
-import { Button, Field } from '../../components/ui';
+import { Button, Field, FormDialog } from '../../components/ui';
 import { commonText } from '../../constants/common';
 import { gradeText as text } from '../../constants/grades';
 import { useRouteMutation } from '../../hooks/api';

@@ -17,6 +17,7 @@ import {
   QueryView,
   SearchBox,
   Text,
+  useRoom,
 } from '../../components/ui';
 import { commonText } from '../../constants/common';
 import { gradeText as text } from '../../constants/grades';
@@ -111,7 +112,9 @@ export function Gradebook({ course }: { course: Course }): ReactElement {
   const { items = [] } = columns;
   const { items: rows = [] } = roster;
   const width = items.length > columnsFitting(sizes.page) ? 'wide' : 'page';
-  const count = columnsFitting(Math.min(sizes[width], useWindowDimensions().width - 2 * space.md));
+  const { fontScale, narrow, low } = useRoom();
+  const room = Math.min(sizes[width], useWindowDimensions().width - 2 * space.md);
+  const count = columnsFitting(room / fontScale);
   const [firstId, setFirstId] = useState<string>();
   const wanted = items.findIndex(({ id }) => id === firstId);
   const first = Math.max(0, Math.min(wanted, items.length - count));
@@ -124,16 +127,25 @@ export function Gradebook({ course }: { course: Course }): ReactElement {
   }
 
   const add = { label: text.addItem, onPress: () => setEditing({}) };
+  const head = (
+    <GridHead
+      items={items}
+      first={first}
+      count={count}
+      onTurn={(to) => setFirstId(items[to]?.id)}
+      menuOf={menuOf}
+    />
+  );
   const grid = (
     <>
       <Column width={width} style={styles.top}>
-        <Inline gap="xs">
+        <Inline gap="xs" wrap>
           <SearchBox
             label={text.search}
             value={search}
             onChangeText={setSearch}
             maxLength={limits.title}
-            containerStyle={styles.fill}
+            containerStyle={styles.search}
           />
           <IconButton
             icon="download-outline"
@@ -141,15 +153,13 @@ export function Gradebook({ course }: { course: Course }): ReactElement {
             disabled={download.isPending}
             onPress={() => download.mutate(course)}
           />
-          <Button compact {...add} />
+          {narrow ? (
+            <IconButton icon="add-circle" color="primary" size={28} {...add} />
+          ) : (
+            <Button compact {...add} />
+          )}
         </Inline>
-        <GridHead
-          items={items}
-          first={first}
-          count={count}
-          onTurn={(to) => setFirstId(items[to]?.id)}
-          menuOf={menuOf}
-        />
+        {!low && head}
       </Column>
       <List
         width={width}
@@ -158,7 +168,9 @@ export function Gradebook({ course }: { course: Course }): ReactElement {
         keyExtractor={(row) => row.userId}
         // A desktop's scroll bar takes room, which would shift the cells from under their headings.
         showsVerticalScrollIndicator={Platform.OS !== 'web'}
-        ListHeaderComponentStyle={!roster.error && styles.none}
+        // In a low window the headings scroll with the rows, which would otherwise have no room.
+        header={low && <View style={styles.joined}>{head}</View>}
+        ListHeaderComponentStyle={!low && !roster.error && styles.none}
         empty={
           q
             ? { icon: 'search', title: commonText.noMatches }
@@ -202,7 +214,9 @@ export function Gradebook({ course }: { course: Course }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  search: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   top: { gap: space.ms, paddingTop: space.ms },
+  joined: { marginBottom: -space.md },
   none: { height: 0, overflow: 'hidden' },
   // Takes back the gap that a list leaves between its rows.
   flush: { marginBottom: -space.sm },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { fields } from '../../components/fields';
 import { InviteLink } from '../../components/members/InviteLink';
 import { RoleChoice } from '../../components/members/RoleChoice';
-import { Button, Dialog, Field, Notice } from '../../components/ui';
+import { Button, Field, FormDialog } from '../../components/ui';
 import { memberText as text } from '../../constants/members';
 import { useRouteMutation } from '../../hooks/api';
 import { useSchemaForm } from '../../hooks/forms';
@@ -11,7 +11,7 @@ import { memberQueries } from '../../hooks/members';
 
 /** Invites one person, into a course if one is given, and then shows their link. */
 export function InviteDialog({ courseId, onClose }: { courseId?: string; onClose(): void }): ReactElement {
-  const { control, handleSubmit, watch, setValue } = useSchemaForm(invitation, {
+  const { control, handleSubmit, watch, setValue, formState } = useSchemaForm(invitation, {
     displayName: '',
     email: '',
     role: 'student',
@@ -20,19 +20,25 @@ export function InviteDialog({ courseId, onClose }: { courseId?: string; onClose
   const submit = handleSubmit((person) => invite.mutate({ body: { ...person, courseId } }));
   const issued = invite.data;
   return (
-    <Dialog
-      visible
+    <FormDialog
       title={issued ? text.codeTitle(issued.user.displayName) : text.inviteTitle}
+      dirty={formState.isDirty && !issued}
+      failure={invite.error?.message}
+      actions={
+        issued ? (
+          <Button kind="secondary" label={text.done} onPress={onClose} />
+        ) : (
+          <Button label={text.createInvite} loading={invite.isPending} onPress={submit} />
+        )
+      }
       onClose={onClose}
     >
       {issued ? (
-        <>
-          <InviteLink issued={issued} />
-          <Button kind="secondary" label={text.done} onPress={onClose} />
-        </>
+        <InviteLink issued={issued} />
       ) : (
         <>
           <Field
+            autoFocus
             control={control}
             name="displayName"
             label={text.name}
@@ -47,10 +53,8 @@ export function InviteDialog({ courseId, onClose }: { courseId?: string; onClose
             onSubmitEditing={() => submit()}
           />
           <RoleChoice value={watch('role')} onChange={(role) => setValue('role', role)} />
-          <Notice tone="danger" text={invite.error?.message} />
-          <Button label={text.createInvite} loading={invite.isPending} onPress={submit} />
         </>
       )}
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -16,7 +16,7 @@ function Line({ title, label, onPress }: { title: string; label: string; onPress
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.line}>
       <Icon name="megaphone" size={16} color="primaryDeep" />
-      <Text variant="label" numberOfLines={1} style={styles.fill}>
+      <Text variant="label" numberOfLines={1} style={styles.shrink}>
         {title}
       </Text>
     </Touchable>
@@ -27,7 +27,8 @@ function Latest({ courseId }: TabProps): ReactElement | null {
   const navigation = useNavigation();
   const course = useCourse(courseId).data;
   const { items = [] } = useThreads(courseId, 'announcements');
-  const room = useWindowDimensions().height < TALL_WINDOW ? 1 : 2;
+  const { height, fontScale } = useWindowDimensions();
+  const room = height / fontScale < TALL_WINDOW ? 1 : 2;
   const shown = items.filter(({ queued }) => !queued).slice(0, room);
   // With the board off, this is an instructor's only way to post one.
   const postsHere = course?.myRole === 'instructor' && !course.settings.boardEnabled;
@@ -81,5 +82,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: sizes.touch },
   fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
   unsent: { marginTop: space.sm },
 });

@@ -1,8 +1,7 @@
 import { type Video, videoRoutes, videoTitle } from '@vlm/contract/videos';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { FormDialog } from '../../components/FormDialog';
-import { Button, Field } from '../../components/ui';
+import { Button, Field, FormDialog } from '../../components/ui';
 import { commonText } from '../../constants/common';
 import { videoText as text } from '../../constants/player';
 import { useRouteMutation } from '../../hooks/api';

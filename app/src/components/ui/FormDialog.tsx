@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { commonText } from '../constants/common';
-import { gradeText } from '../constants/grades';
-import { Button, Dialog, Notice } from './ui';
+import { commonText } from '../../constants/common';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Notice } from './Notice';
 
 interface Props {
   title: string;
@@ -20,7 +21,7 @@ export function FormDialog({ title, dirty, failure, actions, onClose, children }
   const { discard } = commonText;
   const question = (
     <>
-      <Button kind="secondary" label={gradeText.keepEditing} onPress={() => setAsked(false)} />
+      <Button kind="secondary" label={commonText.keepEditing} onPress={() => setAsked(false)} />
       <Button kind="danger" label={discard.action} onPress={onClose} />
     </>
   );

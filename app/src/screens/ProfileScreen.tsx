@@ -96,7 +96,7 @@ function Deletion({ onClose }: { onClose(): void }): ReactElement {
   );
 }
 
-export function AccountScreen(): ReactElement {
+export function ProfileScreen(): ReactElement {
   const { user } = useSession();
   const [deleting, setDeleting] = useState(false);
 
