@@ -25,7 +25,7 @@ async function pickClosing(date: Date) {
 test('an impossible quiz is refused beside its fields, and a failed save keeps what was typed', async () => {
   server.on(quizRoutes.create, refusal(503, 'The database is down.'));
   const { currentRoute } = await renderScreen(QuizEditorScreen, { course, params: { courseId: course.id } });
-  expect(screen.getAllByText(/\(GMT[+-]?[\d:]*\)$/)).toHaveLength(2);
+  expect(await screen.findAllByText(/\(GMT[+-]?[\d:]*\)$/)).toHaveLength(2);
   await type('Title', 'Leaves');
   await type('Question text', 'What colour?');
   await type('Option 1', 'Blue');
