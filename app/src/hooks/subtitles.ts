@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import type { Course } from '@vlm/contract/courses';
 import type { Track } from '@vlm/contract/subtitles';
 import { translationRoutes } from '@vlm/contract/translations';
@@ -7,7 +7,8 @@ import { getLocales } from 'expo-localization';
 import { useMemo } from 'react';
 import type { PlaybackClock } from '../lib/playbackClock';
 import { preferences } from '../lib/preferences';
-import { likeliestFirst, type SubtitleChoices, type Subtitles, trackFor } from '../lib/subtitles';
+import { queryClient } from '../lib/queries';
+import { languagesFor, type SubtitleChoices, type Subtitles, trackFor } from '../lib/subtitles';
 import type { Line } from '../lib/timeline';
 import { loadCues } from '../services/transcripts';
 import { useRouteQuery } from './api';
@@ -19,8 +20,8 @@ const RECENT_LANGUAGES = 5;
 const change = (choices: Partial<SubtitleChoices>): void =>
   preferences.update({ subtitles: { ...preferences.get().subtitles, ...choices } });
 
-function useLines(video: VideoDetail, track: Track | undefined): UseQueryResult<Line[]> {
-  return useQuery({
+function linesOf(video: VideoDetail, track: Track | undefined): UseQueryOptions<Line[]> {
+  return {
     queryKey: ['lines', track?.revision],
     enabled: !!track,
     meta: { courseId: video.courseId, persist: false },
@@ -29,7 +30,7 @@ function useLines(video: VideoDetail, track: Track | undefined): UseQueryResult<
     // The device may have them.
     networkMode: 'offlineFirst',
     staleTime: Infinity,
-  });
+  };
 }
 
 function useTargets(video: VideoDetail, recent: string[], enabled: boolean): Subtitles['targets'] {
@@ -38,13 +39,16 @@ function useTargets(video: VideoDetail, recent: string[], enabled: boolean): Sub
     enabled,
     staleTime: 3_600_000,
   });
-  const items = useMemo(() => {
-    const device = getLocales().map(({ languageTag }) => languageTag);
-    return (
-      data && likeliestFirst(data.items, [...device, ...recent, ...video.tracks.map(({ lang }) => lang)])
+  const sorted = useMemo(() => {
+    const all = data?.items ?? [];
+    const own = languagesFor(
+      all,
+      getLocales().map(({ languageTag }) => languageTag),
     );
+    const used = languagesFor(all, [...recent, ...video.tracks.map(({ lang }) => lang)]);
+    return { items: data && [...new Set([...own, ...used, ...all])], suggested: own[0]?.code };
   }, [data, recent, video.tracks]);
-  return enabled ? { items, error, isPaused, refetch } : undefined;
+  return enabled ? { ...sorted, error, isPaused, refetch } : undefined;
 }
 
 /** A video's subtitles in the student's language, which the server translates if the video lacks it. */
@@ -64,8 +68,8 @@ export function useSubtitles(
   const foreign = lang !== sourceLang;
   const machine = foreign && track?.origin !== 'person';
 
-  const original = useLines(video, source);
-  const chosen = useLines(video, track ?? source);
+  const original = useQuery(linesOf(video, source));
+  const chosen = useQuery(linesOf(video, track ?? source));
   const translation = useTranslation(
     { video, lang, sourceRevision: source?.revision, enabled: foreign && !track },
     clock,
@@ -86,7 +90,14 @@ export function useSubtitles(
     return chosen.error ? { state: 'failed', message: chosen.error.message, retry } : undefined;
   }
 
+  function prepare(tag: string): void {
+    const wanted = trackFor(tracks, tag);
+    if (wanted) void queryClient.prefetchQuery(linesOf(video, wanted));
+  }
+
   function choose(tag: string): void {
+    // The request travels while the sheet closes.
+    prepare(tag);
     if (tag === sourceLang) return change({ visible: true, lang: null });
     const recent = [...new Set([tag, ...choices.recent])].slice(0, RECENT_LANGUAGES);
     change({ visible: true, lang: tag, recent });
@@ -107,6 +118,7 @@ export function useSubtitles(
     targets: useTargets(video, choices.recent, canTranslate),
     choices,
     change,
+    prepare,
     choose,
     toggle: () => change({ visible: !preferences.get().subtitles.visible }),
   };

@@ -20,6 +20,14 @@ interface Loading {
   refetch(): Promise<unknown>;
 }
 
+/** What a video can be translated into. */
+interface Targets extends Loading {
+  /** Likeliest first. */
+  items: Language[] | undefined;
+  /** The device's language, if it is among them. */
+  suggested: string | undefined;
+}
+
 /** One video's subtitles as the student has set them. Nothing in it changes with the playhead. */
 export interface Subtitles {
   available: boolean;
@@ -35,10 +43,12 @@ export interface Subtitles {
   /** The original's lines, when they are shown beside another language's. */
   originals: Line[] | undefined;
   translation: TranslationState | undefined;
-  /** What the video can be translated into, likeliest first. Undefined where the course has translation off. */
-  targets: (Loading & { items: Language[] | undefined }) | undefined;
+  /** Undefined where the course has translation off. */
+  targets: Targets | undefined;
   choices: SubtitleChoices;
   change(choices: Partial<SubtitleChoices>): void;
+  /** Fetches a track that is likely to be chosen. It starts no translation. */
+  prepare(lang: string): void;
   choose(lang: string): void;
   toggle(): void;
 }
@@ -55,11 +65,10 @@ export const trackFor = (tracks: Track[], lang: string): Track | undefined =>
   tracks.find((track) => track.lang === lang) ??
   tracks.find((track) => writtenForm(track.lang) === writtenForm(lang));
 
-/** Puts the `likely` languages first, in their order. */
-export function likeliestFirst(languages: Language[], likely: string[]): Language[] {
+/** Those of `languages` that serve readers of `tags`, in the order of the tags. */
+export function languagesFor(languages: Language[], tags: string[]): Language[] {
   const named = (tag?: string): Language | undefined => languages.find(({ code }) => code === tag);
-  const first = likely.flatMap((tag) => named(writtenForm(tag)) ?? named(tag.split('-')[0]) ?? []);
-  return [...new Set([...first, ...languages])];
+  return tags.flatMap((tag) => named(writtenForm(tag)) ?? named(tag.split('-')[0]) ?? []);
 }
 
 export const languageName = (tag: string): string => describeLanguage(tag).name;

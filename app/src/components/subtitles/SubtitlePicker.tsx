@@ -1,7 +1,7 @@
 import { describeLanguage } from '@vlm/contract/languages';
 import type { Track } from '@vlm/contract/subtitles';
 import type { Language } from '@vlm/contract/translations';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { subtitleText as text } from '../../constants/subtitles';
 import { type SubtitleChoices, type Subtitles, trackFor } from '../../lib/subtitles';
@@ -35,13 +35,14 @@ function optionOf(lang: string, note?: string): Option {
   };
 }
 
-/** People's tracks, then the machine's that this student uses. The rest would be a long list, and are under Translate. */
-function languageOptions({ tracks, sourceLang, lang, choices }: Subtitles): Option[] {
+/** People's tracks, then the languages that this student reads. The rest are under Translate. */
+function languageOptions({ tracks, sourceLang, lang, choices, targets }: Subtitles): Option[] {
   const people = tracks.filter(({ origin }) => origin === 'person').map((track) => track.lang);
   const recent = choices.recent.filter((tag) => tracks.some((track) => track.lang === tag));
   const noteOf = (tag: string): string | undefined =>
     tag === sourceLang ? text.original : people.includes(tag) ? undefined : text.machine;
-  const shown = [...new Set([sourceLang, ...people, lang, ...recent])];
+  const own = targets?.suggested ? [trackFor(tracks, targets.suggested)?.lang ?? targets.suggested] : [];
+  const shown = [...new Set([sourceLang, ...people, ...own, lang, ...recent])];
   return [{ value: OFF, label: text.off }, ...shown.map((tag) => optionOf(tag, noteOf(tag)))];
 }
 
@@ -65,9 +66,12 @@ interface Props {
 
 /** The sheet of subtitle settings, and behind its Translate button the list of languages. */
 export function SubtitlePicker({ subtitles, visible, onClose }: Props): ReactElement {
-  const { available, choices, change, choose, lang, sourceLang, targets, tracks } = subtitles;
+  const { available, choices, change, prepare, choose, lang, sourceLang, targets, tracks } = subtitles;
   const [translating, setTranslating] = useState(false);
   const listIsNext = useRef(false);
+
+  const likely = visible ? (targets?.suggested ?? choices.recent[0]) : undefined;
+  useEffect(() => void (likely && prepare(likely)), [likely, prepare]);
 
   function openList(): void {
     if (listIsNext.current) setTranslating(true);

@@ -1,5 +1,5 @@
 import { needleOf } from '@vlm/contract/search';
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { subtitleText as text } from '../../constants/subtitles';
 import type { PlaybackClock } from '../../lib/playbackClock';
@@ -91,8 +91,7 @@ function Searchable({ subtitles, lines, clock, onSeek }: Props & { lines: Line[]
   );
 }
 
-/** The whole text of a video, with its own search. It fills its parent, which must have a bounded height. */
-export function Transcript(props: Props): ReactElement {
+const Content = memo(function Content(props: Props) {
   const { available, lines, loading } = props.subtitles;
   if (available && lines) return <Searchable {...props} lines={lines} />;
   return (
@@ -104,6 +103,12 @@ export function Transcript(props: Props): ReactElement {
       )}
     </ScrollView>
   );
+});
+
+/** The whole text of a video, with its own search. It fills its parent, which must have a bounded height. */
+export function Transcript({ subtitles, ...rest }: Props): ReactElement {
+  // A new language shows over the picture first. Its rows here take longer to draw.
+  return <Content subtitles={useDeferredValue(subtitles)} {...rest} />;
 }
 
 const styles = StyleSheet.create({
