@@ -23,12 +23,16 @@ function filesIn(path: string): string[] {
 /** `cli.js`, and beside it the demo's slides and each `*.process.ts` that the server forks. */
 async function buildServer(): Promise<void> {
   const sources = join(root, 'server/src');
+  for (const path of filesIn(dist)) if (path.startsWith(join(dist, 'chunk-'))) await rm(path);
   await build({
     entryPoints: [
       join(sources, 'cli.ts'),
       ...filesIn(sources).filter((path) => path.endsWith('.process.ts')),
     ],
     entryNames: '[name]',
+    // Without chunks, what is imported on demand, such as the S3 client, would load at every start.
+    splitting: true,
+    chunkNames: 'chunk-[hash]',
     outdir: dist,
     bundle: true,
     platform: 'node',

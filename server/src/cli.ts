@@ -2,13 +2,8 @@
 import { resolve } from 'node:path';
 import { Command } from 'commander';
 import { description, version } from '../../package.json';
-import { pullModels } from './adapters/translator';
 import { summaryOf } from './commands/archive';
-import { backUp } from './commands/backup';
-import { doctor } from './commands/doctor';
-import { resetLink } from './commands/reset';
-import { restore } from './commands/restore';
-import { start } from './commands/start';
+import type { Mode } from './commands/start';
 import { readConfig, settings } from './config';
 
 const say = (line: string): void => void process.stdout.write(`${line}\n`);
@@ -19,6 +14,12 @@ for (const stream of [process.stdout, process.stderr]) stream.on('error', () => 
 const settingsHelp = Object.entries(settings.shape)
   .map(([name, schema]) => `  ${name.padEnd(22)}${schema.description}`)
   .join('\n');
+
+// Each command loads only its own code: the server's libraries take most of a second.
+async function start(mode: Mode): Promise<void> {
+  const config = readConfig();
+  await (await import('./commands/start')).start(config, mode, say);
+}
 
 const program = new Command('vlm')
   .description(
@@ -32,7 +33,7 @@ const program = new Command('vlm')
   .allowExcessArguments()
   .action(({ demo }: { demo?: true }, { args: [unknown] }: Command) => {
     if (unknown !== undefined) program.error(`error: unknown command '${unknown}'`);
-    return start(readConfig(), demo ? 'demo' : 'all', say);
+    return start(demo ? 'demo' : 'all');
   });
 
 const command = (usage: string, about: string, parent: Command = program): Command =>
@@ -41,32 +42,40 @@ const command = (usage: string, about: string, parent: Command = program): Comma
 command(
   'serve',
   'Serve the API and the web app. With DATABASE_URL and S3_BUCKET, leave the jobs to workers.',
-).action(() => start(readConfig(), 'serve', say));
+).action(() => start('serve'));
 
 command(
   'worker',
   'Run video processing, translation and other jobs. Needs DATABASE_URL and S3_BUCKET.',
-).action(() => start(readConfig(), 'worker', say));
+).action(() => start('worker'));
 
 command(
   'backup <folder>',
   'Save the database and all media in a new folder. The server may keep running.',
-).action(async (folder: string) =>
-  say(`Saved ${summaryOf(await backUp(readConfig(), resolve(folder)))} in ${resolve(folder)}.`),
-);
+).action(async (folder: string) => {
+  const { backUp } = await import('./commands/backup');
+  say(`Saved ${summaryOf(await backUp(readConfig(), resolve(folder)))} in ${resolve(folder)}.`);
+});
 
 command('restore <folder>', 'Load a backup into an empty server: SQLite or PostgreSQL, disk or S3.').action(
-  async (folder: string) => say(`Restored ${summaryOf(await restore(readConfig(), resolve(folder)))}.`),
+  async (folder: string) => {
+    const { restore } = await import('./commands/restore');
+    say(`Restored ${summaryOf(await restore(readConfig(), resolve(folder)))}.`);
+  },
 );
 
 command('doctor', 'Check the settings, ffmpeg, the database, storage and the translation models.').action(
   async () => {
+    const { doctor } = await import('./commands/doctor');
     if (!(await doctor(readConfig(), say))) process.exitCode = 1;
   },
 );
 
 command('reset-password <email>', 'Print a one-time link with which this person sets a new password.').action(
-  async (email: string) => say(`Set a new password: ${await resetLink(readConfig(), email)}`),
+  async (email: string) => {
+    const { resetLink } = await import('./commands/reset');
+    say(`Set a new password: ${await resetLink(readConfig(), email)}`);
+  },
 );
 
 command(
@@ -75,9 +84,10 @@ command(
   program.command('models').description('Manage the translation models.'),
 )
   .option('--from <language>', "the subtitles' own language", 'en')
-  .action((languages: string[], { from }: { from: string }) =>
-    pullModels(readConfig(), languages, say, from),
-  );
+  .action(async (languages: string[], { from }: { from: string }) => {
+    const { pullModels } = await import('./adapters/translator');
+    await pullModels(readConfig(), languages, say, from);
+  });
 
 try {
   await program.parseAsync();
