@@ -20,6 +20,7 @@ export class Outage extends Error {
 const kindByCode: Record<string, keyof typeof outages> = {
   ENOSPC: 'storage_full',
   EDQUOT: 'storage_full',
+  EFBIG: 'storage_full',
   EIO: 'storage_unavailable',
   EROFS: 'storage_unavailable',
   ESTALE: 'storage_unavailable',

@@ -35,12 +35,36 @@ function guarded<T>(work: () => T): T {
   }
 }
 
+/** How long a write waits for another program's. The driver's wait holds up the whole process. */
+const PATIENCE_MS = 5000;
+
+/** Runs writes. Once one has waited in vain, the next fail at once until the lock is gone, so that reads go on. */
+function writer(database: InstanceType<typeof DatabaseSync>, wal: WalSync): <T>(work: () => T) => T {
+  let patient = true;
+  function setPatient(wanted: boolean): void {
+    if (wanted !== patient) database.exec(`pragma busy_timeout = ${wanted ? PATIENCE_MS : 0}`);
+    patient = wanted;
+  }
+  return (work) => {
+    try {
+      const result = guarded(work);
+      setPatient(true);
+      wal.noteWrite();
+      return result;
+    } catch (error) {
+      if (isLocked(error as Error)) setPatient(false);
+      throw error;
+    }
+  };
+}
+
 function open(path: string, wal: WalSync): SqliteDatabase {
   const database = new DatabaseSync(path);
   // NORMAL leaves out only the sync of the log after a commit, which `wal` does off the main thread.
   // The size limit shrinks the log again after a long backup has kept it from being reused.
-  database.exec(`pragma busy_timeout = 5000; pragma journal_mode = WAL; pragma synchronous = NORMAL;
+  database.exec(`pragma busy_timeout = ${PATIENCE_MS}; pragma journal_mode = WAL; pragma synchronous = NORMAL;
     pragma journal_size_limit = ${64 * 2 ** 20}; pragma cache_size = -65536`);
+  const write = writer(database, wal);
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     // Bulk inserts differ in length, and each holds a large compiled program.
@@ -48,12 +72,7 @@ function open(path: string, wal: WalSync): SqliteDatabase {
     sizeCalculation: (_, sql) => sql.length,
     memoMethod(sql) {
       const statement = database.prepare(sql);
-      const mayWrite = !/^\s*select\b/i.test(sql);
-      function execute<T>(work: () => T): T {
-        const result = guarded(work);
-        if (mayWrite) wal.noteWrite();
-        return result;
-      }
+      const execute = /^\s*select\b/i.test(sql) ? guarded : write;
       return {
         reader: statement.columns().length > 0,
         all: (values) => execute(() => statement.all(...values)),
