@@ -6,7 +6,7 @@ import { track } from './subtitles';
 
 export const videoTitle = text('Title', limits.title);
 
-export const watchProgress = z.object({ positionSec: z.int().min(0), completed: z.boolean() });
+const watchProgress = z.object({ positionSec: z.int().min(0), completed: z.boolean() });
 
 export const video = z.object({
   id,

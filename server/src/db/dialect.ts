@@ -1,6 +1,5 @@
 import { type Expression, PostgresAdapter, type QueryExecutorProvider, sql, type SqlBool } from 'kysely';
 
-/** SQLite has no row locks, and needs none: it runs one transaction at a time. */
 export const isPostgres = (db: QueryExecutorProvider): boolean =>
   db.getExecutor().adapter instanceof PostgresAdapter;
 

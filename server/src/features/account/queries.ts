@@ -10,15 +10,6 @@ export const updateUser = (db: Db, id: string, changes: Partial<UserRow>): Promi
     .returningAll()
     .executeTakeFirst();
 
-/** Makes other transactions that call this for the same institution wait. */
-export async function lockInstitution(db: Db, id: string): Promise<void> {
-  await db
-    .updateTable('institutions')
-    .set((eb) => ({ createdAt: eb.ref('createdAt') }))
-    .where('id', '=', id)
-    .execute();
-}
-
 /** Up to two of the admins who can sign in. */
 export async function someAdmins(db: Db, institutionId: string): Promise<string[]> {
   const rows = await db

@@ -1,5 +1,6 @@
 import type { User, UserRole } from '@vlm/contract/auth';
 import { type Context, transact } from '../../context';
+import { holdRow } from '../../db/locks';
 import { copySortName, sortNameOf } from '../../db/names';
 import type { UserRow } from '../../db/tables/core';
 import { conflict, invalid, notFound } from '../../errors';
@@ -15,7 +16,7 @@ type Person = Pick<UserRow, 'id' | 'institutionId'>;
 
 /** Refuses to take away the last admin who can sign in, also when two try to remove each other at once. */
 async function keepAnAdmin(tx: Context, leaving: Person): Promise<void> {
-  await queries.lockInstitution(tx.db, leaving.institutionId);
+  await holdRow(tx.db, 'institutions', leaving.institutionId);
   const admins = await queries.someAdmins(tx.db, leaving.institutionId);
   if (admins.length === 1 && admins[0] === leaving.id)
     throw conflict(

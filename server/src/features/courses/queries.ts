@@ -110,11 +110,3 @@ export async function revokeEnrolment(db: Db, courseId: string, userId: string):
     .where('userId', '=', userId)
     .execute();
 }
-
-export async function lockCourse(db: Db, id: string): Promise<void> {
-  await db
-    .updateTable('courses')
-    .set((eb) => ({ createdAt: eb.ref('createdAt') }))
-    .where('id', '=', id)
-    .execute();
-}

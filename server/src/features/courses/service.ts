@@ -16,6 +16,7 @@ import { DAY, iso } from '../../adapters/clock';
 import { courseFolder } from '../../adapters/storage/storage';
 import { type Context, transact } from '../../context';
 import { type Flag, flag } from '../../db/columns';
+import { holdRow } from '../../db/locks';
 import { holdSortNames, sortNameOf } from '../../db/names';
 import { mapPage } from '../../db/paging';
 import type { CourseRow, EnrolmentRow, UserRow } from '../../db/tables/core';
@@ -173,7 +174,7 @@ async function requireEnrollable(
   return user;
 }
 
-export const toEnrolment = (row: EnrolmentRow, user: Pick<UserRow, 'passwordHash'>): Enrolment => ({
+const toEnrolment = (row: EnrolmentRow, user: Pick<UserRow, 'passwordHash'>): Enrolment => ({
   ...row,
   state: row.state === 'active' && user.passwordHash === null ? 'invited' : row.state,
   grantedAt: iso(row.grantedAt),
@@ -202,7 +203,8 @@ export async function revokeEnrolment(
 }
 
 /** Makes other transactions that call this for the same course wait until `tx` ends. */
-export const lockCourse = (tx: Context, id: string): Promise<void> => queries.lockCourse(tx.db, id);
+export const lockCourse = async (tx: Context, id: string): Promise<void> =>
+  void (await holdRow(tx.db, 'courses', id));
 
 export const coursesToPurge = (ctx: Context): Promise<string[]> => queries.deletedBy(ctx.db, purgeTime(ctx));
 

@@ -75,15 +75,6 @@ export async function countBlanks(db: Db, { id, courseId, quizId }: GradeItemRow
   return (await db.selectNoFrom(blanks.as('blanks')).executeTakeFirstOrThrow()).blanks;
 }
 
-/** The item, once no other transaction holds it, so that a score and a lowered maximum cannot pass each other. */
-export const holdItem = (db: Db, id: string): Promise<GradeItemRow | undefined> =>
-  db
-    .updateTable('gradeItems')
-    .set((eb) => ({ posted: eb.ref('posted') }))
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
-
 export const isReleased = async (db: Db, quizId: string): Promise<boolean> =>
   (await db.selectFrom('quizzes').select('state').where('id', '=', quizId).executeTakeFirst())?.state ===
   'released';

@@ -13,6 +13,7 @@ import {
 import { fromMilli, toMilli } from '@vlm/contract/points';
 import { type Context, transact } from '../../context';
 import { flag } from '../../db/columns';
+import { holdRow } from '../../db/locks';
 import { mapPage } from '../../db/paging';
 import type { GradeItemRow, QuizRow } from '../../db/tables/assessment';
 import { conflict, notFound } from '../../errors';
@@ -150,8 +151,9 @@ export async function unfollowQuiz(tx: Context, courseId: string, quizId: string
   if (item) await dropItem(tx, item);
 }
 
+/** Held, so that a score and a lowered maximum cannot pass each other. */
 const holdItem = async (tx: Context, caller: Caller, id: string): Promise<GradeItemRow> =>
-  (await requireInCourse(tx, caller, await queries.holdItem(tx.db, id), { teach: true })).row;
+  (await requireInCourse(tx, caller, await holdRow(tx.db, 'gradeItems', id), { teach: true })).row;
 
 export function updateItem(
   ctx: Context,

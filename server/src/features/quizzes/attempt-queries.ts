@@ -24,15 +24,6 @@ export async function findAttempt(db: Db, id: string): Promise<FoundAttempt | un
   return { ...row, quiz: { id: quizId, courseId, title, state: quizState, maxMilli, questionsVersion } };
 }
 
-/** The attempt as it is once no other transaction holds it. Submission and marking take turns by this. */
-export const holdAttempt = (db: Db, id: string): Promise<AttemptRow | undefined> =>
-  db
-    .updateTable('attempts')
-    .set((eb) => ({ startedAt: eb.ref('startedAt') }))
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
-
 export const attemptsOfUser = async (db: Db, userId: string, quizIds: string[]): Promise<AttemptRow[]> =>
   quizIds.length === 0
     ? []

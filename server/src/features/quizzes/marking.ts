@@ -4,6 +4,7 @@ import { fromMilli, toMilli } from '@vlm/contract/points';
 import type { Attempt, attemptRoutes } from '@vlm/contract/quizzes';
 import type { ReplyOf } from '@vlm/contract/route';
 import { type Context, transact } from '../../context';
+import { holdRow } from '../../db/locks';
 import { mapPage } from '../../db/paging';
 import { conflict, invalid, stillThere } from '../../errors';
 import type { Caller } from '../access';
@@ -55,7 +56,8 @@ export async function markAnswer(
   if (question.type !== 'short') throw invalid('Only short answers are marked by hand.');
   const milli = toMilli(scoreOutOf(fromMilli(question.milli)).parse(points));
   await transact(ctx, async (tx) => {
-    if (stillThere(await attempts.holdAttempt(tx.db, id)).state === 'inProgress')
+    // Submission and marking take turns by this.
+    if (stillThere(await holdRow(tx.db, 'attempts', id)).state === 'inProgress')
       throw conflict('attempt_running', 'This attempt can be marked once it is submitted.');
     if (!(await answers.markAnswer(tx.db, { attemptId: id, questionId }, milli)))
       throw conflict('answer_blank', 'This question was left blank, so it earns no points.');

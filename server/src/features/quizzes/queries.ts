@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from '@vlm/contract/common';
-import { isPostgres } from '../../db/dialect';
+import { holdRow } from '../../db/locks';
 import { paginate } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import type { QuestionRow, QuizRow } from '../../db/tables/assessment';
@@ -15,15 +15,12 @@ const readQuestion = (row: QuestionRow): StoredQuestion => ({
   correct: JSON.parse(row.correct),
 });
 
-const byId = (db: Db, id: string) => db.selectFrom('quizzes').selectAll().where('id', '=', id);
-
-export const findQuiz = (db: Db, id: string): Promise<QuizRow | undefined> => byId(db, id).executeTakeFirst();
+export const findQuiz = (db: Db, id: string): Promise<QuizRow | undefined> =>
+  db.selectFrom('quizzes').selectAll().where('id', '=', id).executeTakeFirst();
 
 /** The quiz, held until the transaction ends: `shared` among students who start it, or `alone` by whoever changes it. */
 export const holdQuiz = (db: Db, id: string, how: 'shared' | 'alone'): Promise<QuizRow | undefined> =>
-  byId(db, id)
-    .$if(isPostgres(db), (quiz) => (how === 'shared' ? quiz.forShare() : quiz.forUpdate()))
-    .executeTakeFirst();
+  holdRow(db, 'quizzes', id, how);
 
 export function pageQuizzes(
   db: Db,

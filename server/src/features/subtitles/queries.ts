@@ -50,18 +50,6 @@ export async function readText(
 export const subtitledAmong = (db: Db, videoIds: string[]): Promise<{ videoId: string }[]> =>
   db.selectFrom('tracks').select('videoId').distinct().where('videoId', 'in', videoIds).execute();
 
-/** An update that changes nothing, so that changes to one video's tracks take turns. */
-export const lockVideo = (
-  db: Db,
-  videoId: string,
-): Promise<{ sourceLang: string; courseId: string } | undefined> =>
-  db
-    .updateTable('videos')
-    .set({ id: videoId })
-    .where('id', '=', videoId)
-    .returning(['sourceLang', 'courseId'])
-    .executeTakeFirst();
-
 export async function insertTrack(db: Db, track: TrackRow): Promise<void> {
   await db.insertInto('tracks').values(track).execute();
 }

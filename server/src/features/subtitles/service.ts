@@ -3,6 +3,7 @@ import { languageTag } from '@vlm/contract/common';
 import { describeLanguage } from '@vlm/contract/languages';
 import type { Cue, SubtitleFormat, Track } from '@vlm/contract/subtitles';
 import { type Context, transact } from '../../context';
+import { holdRow } from '../../db/locks';
 import type { TrackRow } from '../../db/tables/subtitles';
 import { notFound, Refusal } from '../../errors';
 import { type Caller, requireFeature } from '../access';
@@ -56,7 +57,7 @@ function changeTracks<T>(
   work: (change: Change) => Promise<T>,
 ): Promise<T | undefined> {
   return transact(ctx, async (tx) => {
-    const video = await queries.lockVideo(tx.db, videoId);
+    const video = await holdRow(tx.db, 'videos', videoId);
     if (!video) return undefined;
     const tracks = await queries.visibleTracks(tx.db, videoId);
     const source = tracks.find(({ lang }) => lang === video.sourceLang);
