@@ -3,7 +3,6 @@ import { accountRoutes } from '@vlm/contract/account';
 import { courseRoutes } from '@vlm/contract/courses';
 import { memberRoutes } from '@vlm/contract/members';
 import { notificationRoutes } from '@vlm/contract/notifications';
-import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { ProfileScreen } from '../src/screens/ProfileScreen';
 import { ChannelEditorScreen } from '../src/screens/ChannelEditorScreen';
@@ -14,7 +13,7 @@ import { NotificationsScreen } from '../src/screens/NotificationsScreen';
 import { RosterImportScreen } from '../src/screens/RosterImportScreen';
 import { press, type } from './support/input';
 import { aCourse, aUser, refusal, renderScreen, server } from './support/render';
-import { files } from './support/storage';
+import { files, offerFiles } from './support/storage';
 
 const user = aUser({ role: 'admin' });
 const course = aCourse({ myRole: 'instructor' });
@@ -82,10 +81,7 @@ test('a roster file is previewed and imported, and its links are shared', async 
     items: [{ ...good, code: 'ABCD', link: 'https://link' }, bad],
     mailed: false,
   });
-  files.set('file:///picked.csv', Buffer.from('a@example.edu\ntypo'));
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({ assets: [{ uri: 'file:///picked.csv', name: 'picked.csv' }] });
+  offerFiles({ 'picked.csv': Buffer.from('a@example.edu\ntypo') });
   await renderScreen(RosterImportScreen, inCourse);
   await press('Choose CSV file');
   await screen.findByText('Not an address.');

@@ -85,6 +85,15 @@ test("another device's later answer is shown in place of this one's", async () =
   expect(saver.store.get()).toMatchObject({ values: { q: ['theirs'] }, unsaved: [] });
 });
 
+test('what was typed just before the screen closed is still sent', async () => {
+  const stop = saver.run();
+  await pass();
+  saver.change('q', ['last words'], 1000);
+  stop();
+  await pass();
+  expect(sent()).toEqual(['last words']);
+});
+
 test('it stops trying once the attempt is over, or it is stopped', async () => {
   server.on(attemptRoutes.save, lose);
   const stop = saver.run();

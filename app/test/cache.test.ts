@@ -46,6 +46,13 @@ test('a save that is due at sign-out never happens', async () => {
   expect(rows.size).toBe(0);
 });
 
+test('what reached the cache after one user left is not shown to the next', async () => {
+  cache.stop();
+  queryClient.setQueryData(['attempt'], 'private');
+  await (cache = keepCache('another')).restored;
+  expect(queryClient.getQueriesData({})).toEqual([]);
+});
+
 test('a damaged cache is dropped', async () => {
   cache.stop();
   rows.set(key, '{"version":');

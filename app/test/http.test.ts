@@ -1,11 +1,12 @@
 import { authRoutes } from '@vlm/contract/auth';
 import { courseRoutes } from '@vlm/contract/courses';
-import { ApiError, call, UnreachableError } from '../src/lib/http';
+import { ApiError, UnreachableError } from '../src/lib/errors';
+import { call } from '../src/lib/http';
 import { parseServerAddress, saveServerAddress } from '../src/lib/server';
-import { saveSession, sessionStore } from '../src/lib/session';
+import { loadSession, saveSession, sessionStore } from '../src/lib/session';
 import { aSession, aUser } from './support/fixtures';
 import { cutOff, refusal, server } from './support/server';
-import { secrets } from './support/storage';
+import { secrets, secureStore } from './support/storage';
 
 const user = aUser();
 const [expired, fresh] = [aSession(user), aSession(user)];
@@ -54,6 +55,26 @@ test('a refresh that lands after another person signed in is dropped, with its r
   await expect(call(courseRoutes.list)).rejects.toMatchObject({ status: 401 });
   expect(sessionStore.get()).toEqual(next);
   expect(server.calls(courseRoutes.list)).toHaveLength(1);
+});
+
+test('a reply that comes after another person signed in is not theirs to see', async () => {
+  await saveSession(fresh);
+  server.on(courseRoutes.list, () => saveSession(aSession()).then(() => ({ items: ['private'] })));
+  await expect(call(courseRoutes.list)).rejects.toMatchObject({ status: 401 });
+});
+
+test('a read of the keychain that a sign-out overtakes signs nobody back in', async () => {
+  await Promise.all([loadSession(), saveSession(null)]);
+  expect(sessionStore.get()).toBeNull();
+});
+
+test('a keychain that refuses neither stops a refresh nor brings the old tokens back', async () => {
+  secureStore.getItemAsync.mockRejectedValueOnce(new Error('Locked'));
+  secureStore.setItemAsync.mockRejectedValueOnce(new Error('Locked'));
+  server.on(authRoutes.refresh, fresh);
+  await expect(call(courseRoutes.list)).resolves.toEqual({ items: [] });
+  expect(secrets.get('vlm.session')).toContain(expired.refreshToken);
+  expect(await loadSession()).toEqual(fresh);
 });
 
 test("a refusal carries the server's message and fields, and a proxy's page counts as no answer", async () => {

@@ -4,6 +4,7 @@ import { fileRoutes } from '@vlm/contract/files';
 import { keyOf, queryClient } from '../src/lib/queries';
 import { MyCoursesScreen } from '../src/screens/MyCoursesScreen';
 import { aCourse, aUser, refusal, renderScreen, server, setOnline } from './support/render';
+import { rows } from './support/storage';
 
 test('a user with no enrolment sees the empty state, and a grant fills the list', async () => {
   server.on(courseRoutes.list, { items: [] });
@@ -33,12 +34,17 @@ test('a failure says why and can be retried, and the list stays while offline', 
   expect(screen.getByText('Biology 101')).toBeTruthy();
 });
 
-test('a course that was revoked while the app was closed leaves the cache', async () => {
+test('the cache outlives the app, but for a course that was revoked meanwhile', async () => {
   const [kept, revoked] = [aCourse(), aCourse()];
   const keys = [kept, revoked].map(({ id }) => keyOf(fileRoutes.list, { params: { id } }));
+  server.on(courseRoutes.list, { items: [kept, revoked] });
+  const { user, unmount } = await renderScreen(MyCoursesScreen);
   for (const key of keys) queryClient.setQueryData(key, 'saved earlier');
+  await waitFor(() => expect([...rows.values()].join()).toContain('saved earlier'));
+  // As Android does when the app is swiped away.
+  unmount();
   server.on(courseRoutes.list, { items: [kept] });
-  await renderScreen(MyCoursesScreen);
+  await renderScreen(MyCoursesScreen, { user });
   await waitFor(() =>
     expect(keys.map((key) => queryClient.getQueryData(key))).toEqual(['saved earlier', undefined]),
   );

@@ -50,7 +50,7 @@ test('it resumes exactly where the student stopped, with sound in silent mode, a
   expect(Audio.setAudioModeAsync).toHaveBeenCalledWith({ playsInSilentModeIOS: true });
   expectSeek(65_000);
   await report({ positionMillis: 70_000, isPlaying: true });
-  await report({ positionMillis: 90_000, isPlaying: false });
+  await report({ positionMillis: 90_000, isPlaying: false, isBuffering: true });
   press('Pause');
   expect(nativeVideo.props.shouldPlay).toBe(false);
   await waitFor(() =>
@@ -69,7 +69,7 @@ test("a search hit's time wins, and a note takes the time that is playing", asyn
 
 test('after a fault it takes a new link and keeps the position', async () => {
   await watch();
-  await report({ positionMillis: 90_000, isPlaying: false });
+  await report({ positionMillis: 90_000, isPlaying: false, isBuffering: true });
   server.on(videoRoutes.get, { ...video, playbackUrl: '/media/second/master.m3u8' });
   act(() => nativeVideo.props.onError('403'));
   await waitFor(() => expect(nativeVideo.props.source.uri).toContain('/second/'));

@@ -2,7 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { authRoutes } from '@vlm/contract/auth';
 import { courseRoutes } from '@vlm/contract/courses';
 import { getLinkingURL } from 'expo-linking';
+import { confirm } from '../src/lib/feedback';
 import { serverUrl } from '../src/lib/server';
+import { saveSession } from '../src/lib/session';
 import { registerUserService, userKey } from '../src/lib/userData';
 import { RootStack } from '../src/navigation/RootStack';
 import { press, type } from './support/input';
@@ -49,6 +51,24 @@ test.each([
   await screen.findByText(/must grant access/);
   expect(server.calls(authRoutes.redeem)[0]!.body).toEqual({ code: 'ABCD-1234', password: 'long enough' });
   expect(serverUrl()).toBe('https://campus.example.edu');
+});
+
+test('after a reinstall, tokens left in the keychain are dropped and sent nowhere', async () => {
+  rows.clear();
+  await openApp(null, {});
+  await screen.findByText('Sign in to your courses');
+  expect(secrets.size).toBe(0);
+  expect(server.calls(authRoutes.me)).toEqual([]);
+});
+
+test('a question that is open when the sign-in ends is answered with no', async () => {
+  await openApp(null, {});
+  let answer;
+  act(() => void (answer = confirm({ title: 'Delete it?', action: 'Delete' })));
+  await screen.findByText('Delete it?');
+  await act(() => saveSession(null));
+  expect(await answer).toBe(false);
+  expect(screen.queryByText('Delete it?')).toBeNull();
 });
 
 test('setup sends the code of its link', async () => {

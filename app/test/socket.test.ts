@@ -3,6 +3,7 @@ import { notificationRoutes } from '@vlm/contract/notifications';
 import { closeUnauthorized } from '@vlm/contract/socket';
 import { saveServerAddress } from '../src/lib/server';
 import { saveSession } from '../src/lib/session';
+import { linkDisturbed } from '../src/services/connection';
 import { pushChannel } from '../src/services/push';
 import { socket } from '../src/services/socket';
 import { aSession } from './support/fixtures';
@@ -44,6 +45,17 @@ test('a refused token is refreshed before the next try', async () => {
 test('a link that goes silent is replaced', async () => {
   server.socket().send = () => {};
   await pass(31_000);
+  expect(FakeSocket.all).toHaveLength(2);
+  expect(socket.isConnected()).toBe(true);
+});
+
+test('after a change of network, a live socket stays and a cut one is replaced within seconds', async () => {
+  linkDisturbed.emit();
+  await pass(4000);
+  expect(FakeSocket.all).toHaveLength(1);
+  server.socket().send = () => {};
+  linkDisturbed.emit();
+  await pass(4000);
   expect(FakeSocket.all).toHaveLength(2);
   expect(socket.isConnected()).toBe(true);
 });

@@ -2,11 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { limits } from '@vlm/contract/limits';
 import { subtitleRoutes } from '@vlm/contract/subtitles';
 import { videoRoutes } from '@vlm/contract/videos';
-import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { SubtitlesScreen } from '../src/screens/SubtitlesScreen';
 import { aCourse, refusal, renderScreen, server, setOnline } from './support/render';
-import { files } from './support/storage';
+import { files, offerFiles } from './support/storage';
 import { aLecture, aTrack, cuesOf, press } from './support/subtitles';
 
 async function open(tracks, fields = {}, myRole = 'instructor') {
@@ -19,9 +18,7 @@ async function open(tracks, fields = {}, myRole = 'instructor') {
 }
 
 async function choose(button, name, bytes = Buffer.from('WEBVTT')) {
-  const uri = `file:///cache/${name}`;
-  files.set(uri, bytes);
-  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets: [{ name, uri }] });
+  offerFiles({ [name]: bytes });
   await press(button);
 }
 

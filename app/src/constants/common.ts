@@ -21,6 +21,7 @@ export const commonText = {
   unreachable: 'The server cannot be reached. Check your connection and try again.',
   proxyLimit: "The server's proxy refused a request of this size. Tell your administrator.",
   downloadFailed: 'The download did not finish. Check your connection and free space, and try again.',
+  copyFailed: (name: string) => `${name} could not be read. Check that this phone has room for a copy of it.`,
   signedOut: 'Please sign in again.',
   keepEditing: 'Keep editing',
   discard: {

@@ -11,11 +11,10 @@ import {
 } from 'react';
 import { call } from '../lib/http';
 import { keyOf } from '../lib/queries';
-import { loadServerAddress } from '../lib/server';
 import { loadSession, sessionStore } from '../lib/session';
 import { watchTokens } from '../lib/tokenStore';
 import { startUserServices, stopUserServices } from '../lib/userData';
-import '../services/session';
+import { resumeSession } from '../services/session';
 
 export type SignedInUser = User & { institutionName?: string };
 
@@ -41,7 +40,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
   const session = useSyncExternalStore(sessionStore.subscribe, sessionStore.get);
   const [loaded, setLoaded] = useState(false);
   useEffect(() => {
-    void Promise.allSettled([loadServerAddress(), loadSession()]).then(() => setLoaded(true));
+    void Promise.allSettled([resumeSession()]).then(() => setLoaded(true));
     return watchTokens(loadSession);
   }, []);
   if (!loaded) return null;

@@ -11,8 +11,7 @@ import {
 import type { Page } from '@vlm/contract/common';
 import type { CallOf, ReplyOf, Route } from '@vlm/contract/route';
 import { useMemo } from 'react';
-import { messageOf } from '../lib/errors';
-import { showSnack } from '../lib/feedback';
+import { showError } from '../lib/feedback';
 import { call, type Input } from '../lib/http';
 import { keyOf, type QueryScope, refreshRoutes } from '../lib/queries';
 
@@ -96,7 +95,7 @@ export function useRouteMutation<R extends Route>(
   return useMutation({
     mutationFn: (input: CallOf<R>) => callAny<ReplyOf<R>>(route, input),
     onSuccess: (reply, input) => onSuccess?.(reply, input),
-    onError: (error) => quiet || showSnack(messageOf(error)),
+    onError: (error) => quiet || showError(error),
     // A write whose reply was lost may have taken effect too.
     onSettled: () => void refreshRoutes(...refresh),
   });

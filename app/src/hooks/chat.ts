@@ -5,10 +5,11 @@ import { useEffect, useMemo } from 'react';
 import { useSession } from '../contexts/session';
 import type { ChatLog } from '../lib/chatLog';
 import { isGone } from '../lib/errors';
+import { showError } from '../lib/feedback';
 import { queryClient } from '../lib/queries';
 import { fetchEarlier, fetchLog, followChat, logKey, savedKey } from '../services/chatLog';
 import { socket } from '../services/socket';
-import { joined, notIn, report, type Shown, useQueued } from './outbox';
+import { joined, notIn, type Shown, useQueued } from './outbox';
 
 /** How often to ask where no socket gets through, as behind some proxies. */
 const POLL_MS = 5000;
@@ -58,6 +59,6 @@ export function useChat(courseId: string): Chat {
     return joined<ShownMessage>(sent, notIn<ShownMessage>(sent, unsent));
   }, [sent, queued, user]);
 
-  const earlier = useMutation<void, Error>({ mutationFn: () => fetchEarlier(courseId), onError: report });
+  const earlier = useMutation<void, Error>({ mutationFn: () => fetchEarlier(courseId), onError: showError });
   return { query, messages, earlier };
 }

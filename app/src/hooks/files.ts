@@ -1,7 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { fileRoutes } from '@vlm/contract/files';
-import { messageOf } from '../lib/errors';
-import { showSnack } from '../lib/feedback';
+import { showError } from '../lib/feedback';
 import { call } from '../lib/http';
 import { saveFile } from '../lib/saveFile';
 import { type PagedQuery, usePagedQuery } from './api';
@@ -11,10 +10,10 @@ export const useFiles = (courseId: string): PagedQuery<typeof fileRoutes.list> =
 
 /** Downloads and opens the file with the given id, through a link that is signed just then. */
 export const useOpenFile = (): UseMutationResult<void, Error, string> =>
-  useMutation({
-    async mutationFn(id: string) {
+  useMutation<void, Error, string>({
+    async mutationFn(id) {
       const file = await call(fileRoutes.get, { params: { id } });
       await saveFile({ ...file, url: file.downloadUrl });
     },
-    onError: (error) => showSnack(messageOf(error)),
+    onError: showError,
   });

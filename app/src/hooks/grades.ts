@@ -1,10 +1,10 @@
 import { type InfiniteData, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Page } from '@vlm/contract/common';
+import type { Course } from '@vlm/contract/courses';
 import { type Grade, gradeRoutes, type RosterRow } from '@vlm/contract/grades';
 import { limits } from '@vlm/contract/limits';
 import { useEffect } from 'react';
-import { messageOf } from '../lib/errors';
-import { showSnack } from '../lib/feedback';
+import { showError } from '../lib/feedback';
 import { queryClient } from '../lib/queries';
 import { exportGrades } from '../services/gradeExport';
 import { type PagedQuery, usePagedQuery } from './api';
@@ -55,5 +55,7 @@ export function showGrade({ gradeItemId, userId, points }: Grade): void {
   );
 }
 
-export const useGradeExport = (): UseMutationResult<void, Error, { id: string; name: string }> =>
-  useMutation({ mutationFn: exportGrades, onError: (error) => showSnack(messageOf(error)) });
+type Exported = Pick<Course, 'id' | 'name'>;
+
+export const useGradeExport = (): UseMutationResult<void, Error, Exported> =>
+  useMutation<void, Error, Exported>({ mutationFn: exportGrades, onError: showError });

@@ -6,8 +6,7 @@ import { courseText } from '../constants/courses';
 import { outboxText } from '../constants/discussion';
 import { useSession } from '../contexts/session';
 import { askBeforeClosing } from '../lib/browserTabs';
-import { messageOf } from '../lib/errors';
-import { confirm, showSnack } from '../lib/feedback';
+import { confirm, showError, showSnack } from '../lib/feedback';
 import { sessionStore } from '../lib/session';
 import { userKey } from '../lib/userData';
 import { courseLost } from '../services/liveUpdates';
@@ -40,13 +39,13 @@ export const joined = <Item>(...parts: (Item[] | undefined)[]): Item[] | undefin
   return items.length === 0 && parts.includes(undefined) ? undefined : items;
 };
 
-export const report = (error: unknown): void => showSnack(messageOf(error));
+export const report = showError;
 
 export const draftActions: DraftActions = {
-  retry: (write) => outbox.retry(write).catch(report),
-  copy: (write) => setStringAsync(textOf(write)).then(() => showSnack(outboxText.copied), report),
+  retry: (write) => outbox.retry(write).catch(showError),
+  copy: (write) => setStringAsync(textOf(write)).then(() => showSnack(outboxText.copied), showError),
   async discard({ id }) {
-    if (await confirm(outboxText.confirmDiscard)) await outbox.discard(id).catch(report);
+    if (await confirm(outboxText.confirmDiscard)) await outbox.discard(id).catch(showError);
   },
 };
 
@@ -58,7 +57,7 @@ export function useRescue(courseId: string, unsaved: () => Write | false): void 
   useEffect(() => {
     function keep(reason: string): void {
       const write = unsaved();
-      if (write) outbox.keep(write, reason).catch(report);
+      if (write) outbox.keep(write, reason).catch(showError);
     }
     const stops = [
       courseLost.subscribe((lost) => lost === courseId && keep(courseText.lost)),

@@ -3,6 +3,7 @@ import { dehydrate, type DehydratedState, hydrate, type InfiniteData } from '@ta
 import Constants from 'expo-constants';
 import type { Unsubscribe } from './listeners';
 import { queryClient } from './queries';
+import { sessionStore } from './session';
 import { userKey } from './userData';
 
 /** Android reads at most 2 MB a row and stores 6 MB in all; the rest is left to queued writes. */
@@ -43,11 +44,13 @@ function snapshot(): string {
   return `{"version":${JSON.stringify(version)},"queries":[${kept.join(',')}]}`;
 }
 
-/** Restores a user's queries, and saves them as they change. `stop` forgets them, in memory and on the device. */
+/** Restores a user's queries, and saves them as they change. They leave the device when the sign-in ends. */
 export function keepCache(userId: string): { restored: Promise<void>; stop: Unsubscribe } {
   const key = userKey(userId, 'cache');
   let stopped = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  // A write of the last user's may have been answered after they left.
+  queryClient.clear();
 
   // The cache is a convenience: when storage fails, the app goes on without it.
   const forget = (): Promise<void> => AsyncStorage.removeItem(key).catch(() => {});
@@ -76,7 +79,8 @@ export function keepCache(userId: string): { restored: Promise<void>; stop: Unsu
       unsubscribe();
       clearTimeout(timer);
       queryClient.clear();
-      void forget();
+      // Android also unmounts the app when it is swiped away, and it must then open offline.
+      if (sessionStore.get()?.user.id !== userId) void forget();
     },
   };
 }

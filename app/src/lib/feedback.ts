@@ -1,4 +1,6 @@
+import { messageOf } from './errors';
 import { createStore } from './listeners';
+import { registerUserService } from './userData';
 
 export interface Snack {
   text: string;
@@ -9,6 +11,8 @@ export const snackStore = createStore<Snack | null>(null);
 
 /** Shows a short message at the foot of whichever screen is in front. */
 export const showSnack = (text: string, action?: Snack['action']): void => snackStore.set({ text, action });
+
+export const showError = (error: unknown): void => showSnack(messageOf(error));
 
 export interface Question {
   title: string;
@@ -33,3 +37,11 @@ export function confirm(question: Question): Promise<boolean> {
     }),
   );
 }
+
+// Nothing that one user was asked or offered is left for the next to press.
+registerUserService({
+  stop() {
+    questionStore.get()?.answer(false);
+    if (snackStore.get()?.action) snackStore.set(null);
+  },
+});

@@ -9,9 +9,9 @@ import { createSignal } from './listeners';
 import { serverUrl } from './server';
 import { loadSession, saveSession, sessionStore } from './session';
 
-export { ApiError, serverUrl, UnreachableError };
+export { serverUrl };
 
-export interface CallOptions {
+interface CallOptions {
   signal?: AbortSignal;
   /** 30 s unless given, or 5 minutes for a body of bytes. */
   timeoutMs?: number;
@@ -108,7 +108,9 @@ async function refresh(staleToken: string): Promise<void> {
     },
   );
   // Meanwhile the user may have signed out, or another tab may have refreshed.
-  if ((await loadSession())?.refreshToken === before.refreshToken) await saveSession(next);
+  if ((await loadSession())?.refreshToken !== before.refreshToken) return;
+  // Tokens that cannot be stored still serve until the app closes.
+  await saveSession(next).catch(() => {});
 }
 
 let refreshing: Promise<void> | undefined;
@@ -131,12 +133,13 @@ export async function call<R extends Route>(
   const send = (token?: string): Promise<ReplyOf<R>> =>
     exchange(route, (input ?? {}) as AnyCall, token) as Promise<ReplyOf<R>>;
   if (route.open) return send();
-  const token = sessionStore.get()?.accessToken;
-  if (!token) throw signedOut();
-  try {
-    return await send(token);
-  } catch (error) {
+  const session = sessionStore.get();
+  if (!session) throw signedOut();
+  const reply = await send(session.accessToken).catch(async (error: unknown) => {
     if (!isUnauthorized(error)) throw error;
-    return send(await renewToken(token));
-  }
+    return send(await renewToken(session.accessToken));
+  });
+  // A late reply must not reach the cache or the screens of whoever has signed in since.
+  if ((sessionStore.get() ?? session).user.id !== session.user.id) throw signedOut();
+  return reply;
 }

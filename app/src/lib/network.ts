@@ -5,4 +5,12 @@ import type { Unsubscribe } from './listeners';
 NetInfo.configure({ reachabilityShouldRun: () => false, useNativeReachability: false });
 
 /** Reports that the device joined or left a network. */
-export const watchNetwork = (listener: () => void): Unsubscribe => NetInfo.addEventListener(listener);
+export function watchNetwork(listener: () => void): Unsubscribe {
+  let last: string | undefined;
+  // Android also reports each change in the signal's strength.
+  return NetInfo.addEventListener(({ type, isConnected }) => {
+    const network = `${type} ${isConnected}`;
+    if (network !== last) listener();
+    last = network;
+  });
+}

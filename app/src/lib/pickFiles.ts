@@ -1,8 +1,33 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
+import { commonText } from '../constants/common';
+import { newId } from './ids';
 import type { FileRecord, PickedFile, PickOptions } from './pickedFile';
+import { registerUserService } from './userData';
 
 export type { FileRecord, PickedFile };
+
+/** Where iOS's picker puts its copies, and we put Android's. */
+const copies = (): Directory => new Directory(Paths.cache, 'DocumentPicker');
+
+registerUserService({ wipe: () => void (copies().exists && copies().delete()) });
+
+/**
+ * Android cannot open a handle on a content:// address. Its picker would make the copy on the main thread, which a
+ * lecture freezes for long enough to have the app closed.
+ */
+async function readableCopy({ uri, name }: DocumentPickerAsset): Promise<string> {
+  if (Platform.OS !== 'android') return uri;
+  copies().create({ idempotent: true });
+  const copy = new File(copies(), newId());
+  await copyAsync({ from: uri, to: copy.uri }).catch((cause: unknown) => {
+    if (copy.exists) copy.delete();
+    throw new Error(commonText.copyFailed(name), { cause });
+  });
+  return copy.uri;
+}
 
 function toPicked({ uri, name, modifiedAt }: Omit<FileRecord, 'size'>): PickedFile {
   const file = new File(uri);
@@ -34,10 +59,17 @@ export async function pickFiles({ types, multiple }: PickOptions = {}): Promise<
     // A phone filters by MIME type alone, and knows none for endings such as .srt.
     type: !types || types.some((type) => type.startsWith('.')) ? '*/*' : types,
     multiple,
-    // Android cannot open a handle on the content:// address that it would give otherwise.
-    copyToCacheDirectory: true,
+    copyToCacheDirectory: Platform.OS !== 'android',
   });
-  return assets?.map((asset) => toPicked({ ...asset, modifiedAt: asset.lastModified })) ?? [];
+  const picked: PickedFile[] = [];
+  try {
+    for (const asset of assets ?? [])
+      picked.push(toPicked({ ...asset, uri: await readableCopy(asset), modifiedAt: asset.lastModified }));
+  } catch (error) {
+    for (const file of picked) file.release();
+    throw error;
+  }
+  return picked;
 }
 
 /** A file that was picked before the app restarted, unless the system has cleared its copy since. */

@@ -39,8 +39,9 @@ export const preferences = {
 
 registerUserService({
   async start(userId) {
-    key = userKey(userId, 'preferences');
-    store.set(schema.parse(JSON.parse((await AsyncStorage.getItem(key)) ?? '{}')));
+    const own = (key = userKey(userId, 'preferences'));
+    const saved = await AsyncStorage.getItem(own);
+    if (key === own) store.set(schema.parse(JSON.parse(saved ?? '{}')));
   },
   stop() {
     key = undefined;

@@ -1,8 +1,9 @@
-import { type Query, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { onlineManager, type Query, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { Route } from '@vlm/contract/route';
 import type { Topic } from '@vlm/contract/socket';
 import { isGone, isTransient } from './errors';
 import { createSignal } from './listeners';
+import { onlineStore } from './online';
 
 /** What a query is about, which decides when it is refreshed and when it is dropped. */
 export type QueryScope = {
@@ -19,6 +20,10 @@ declare module '@tanstack/react-query' {
     queryMeta: QueryScope;
   }
 }
+
+// Queries wait for our server, whatever a browser says of its network.
+onlineManager.setEventListener(() => undefined);
+onlineStore.subscribe((online) => onlineManager.setOnline(online));
 
 /** Fires with the key of a query that the server answered with 403 or 404. */
 export const queryGone = createSignal<QueryKey>();

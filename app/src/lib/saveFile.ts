@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 import { commonText } from '../constants/common';
+import { showError } from './feedback';
 import { newId } from './ids';
 import { serverUrl } from './server';
 import { registerUserService } from './userData';
@@ -25,6 +27,14 @@ function storableName(name: string): string {
   return (tooLong ? [...letters.slice(0, 50), ...letters.slice(-10)] : letters).join('');
 }
 
+/** On Android, `File.downloadFileAsync` occupies the thread that our requests need until it has finished. */
+async function download(url: string, file: File, sizeBytes?: number): Promise<void> {
+  // In a background session, iOS would wait for a lost network for days.
+  const options = { sessionType: FileSystemSessionType.FOREGROUND };
+  const result = await createDownloadResumable(serverUrl(url), file.uri, options).downloadAsync();
+  if (result?.status !== 200 || file.size !== (sizeBytes ?? file.size)) throw new Error('Not the whole file');
+}
+
 /** Saves a file and offers the apps that can open it. Rejects, with a message fit to show, unless it came whole. */
 export async function saveFile(source: Saveable): Promise<void> {
   const folder = new Directory(downloads(), newId());
@@ -32,13 +42,11 @@ export async function saveFile(source: Saveable): Promise<void> {
   const file = new File(`${folder.uri.replace(/\/?$/, '/')}${encodeURIComponent(storableName(source.name))}`);
   try {
     if ('text' in source) file.write(source.text);
-    else {
-      await File.downloadFileAsync(serverUrl(source.url), file);
-      if (source.sizeBytes !== undefined && file.size !== source.sizeBytes) throw new Error('Cut off');
-    }
+    else await download(source.url, file, source.sizeBytes);
   } catch (cause) {
     folder.delete();
     throw new Error(commonText.downloadFailed, { cause });
   }
-  await shareAsync(file.uri, { mimeType: source.mime, dialogTitle: source.name });
+  // On iOS this never settles if the user chooses an app and then backs out.
+  shareAsync(file.uri, { mimeType: source.mime, dialogTitle: source.name }).catch(showError);
 }

@@ -11,8 +11,11 @@ let address = process.env.EXPO_PUBLIC_SERVER_URL ?? (asksForServer ? '' : locati
 /** The whole URL of a path on the server, such as a signed link. A whole URL is returned as it is. */
 export const serverUrl = (path = ''): string => (/^https?:/.test(path) ? path : address + path);
 
-export async function loadServerAddress(): Promise<void> {
-  if (asksForServer) address = (await AsyncStorage.getItem(KEY)) ?? address;
+/** Resolves to whether this installation knows which server its tokens came from. */
+export async function loadServerAddress(): Promise<boolean> {
+  const saved = asksForServer ? await AsyncStorage.getItem(KEY) : address;
+  address = saved ?? address;
+  return saved !== null;
 }
 
 export async function saveServerAddress(value: string): Promise<void> {

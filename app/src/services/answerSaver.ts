@@ -62,13 +62,16 @@ export class AnswerSaver {
     return this.store.get().unsaved.length === 0;
   }
 
-  /** Returns the function that stops further tries. */
+  /** Returns the function that stops it. What was typed just before then still gets its one try. */
   run(): () => void {
     this.paused = false;
     void this.flush();
     return () => {
       this.paused = true;
-      for (const entry of this.entries.values()) this.cancelTimer(entry);
+      for (const [questionId, entry] of this.entries) {
+        if (entry.failure) this.cancelTimer(entry);
+        else void this.send(questionId);
+      }
     };
   }
 
@@ -108,7 +111,7 @@ export class AnswerSaver {
   }
 
   private async request(questionId: string, entry: Entry): Promise<void> {
-    if (entry.saved || this.over || this.paused) return;
+    if (entry.saved || this.over) return;
     const params = { id: this.attempt.id, questionId };
     const body = { value: entry.value, revision: entry.revision };
     try {

@@ -1,13 +1,17 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { authRoutes } from '@vlm/contract/auth';
 import { AppState } from 'react-native';
-import { call, unanswered, UnreachableError } from '../lib/http';
-import type { Unsubscribe } from '../lib/listeners';
+import { UnreachableError } from '../lib/errors';
+import { call, unanswered } from '../lib/http';
+import { createSignal, type Unsubscribe } from '../lib/listeners';
 import { watchNetwork } from '../lib/network';
 import { onlineStore } from '../lib/online';
 import { serverUrl } from '../lib/server';
 
 const RETRY_MS = 3000;
+
+/** Fires when the app comes to the front or the network changes, either of which may have cut a connection. */
+export const linkDisturbed = createSignal();
 
 let latest = 0;
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -31,14 +35,13 @@ export async function checkConnection(): Promise<void> {
  * ask: a campus network may lack internet, and a connected phone may still not reach the server.
  */
 export function watchConnection(): Unsubscribe {
-  onlineManager.setOnline(onlineStore.get());
-  onlineManager.setEventListener(onlineStore.subscribe);
   const appState = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active') void checkConnection();
+    if (state === 'active') linkDisturbed.emit();
   });
   const stops = [
-    watchNetwork(checkConnection),
+    linkDisturbed.subscribe(checkConnection),
+    watchNetwork(linkDisturbed.emit),
     unanswered.subscribe((route) => route !== authRoutes.health && onlineStore.get() && checkConnection()),
     () => appState.remove(),
   ];

@@ -4,7 +4,8 @@ import { call } from '../lib/http';
 import { forgetLink } from '../lib/links';
 import type { Unsubscribe } from '../lib/listeners';
 import { onlineStore } from '../lib/online';
-import { saveSession, sessionStore } from '../lib/session';
+import { loadServerAddress } from '../lib/server';
+import { loadSession, saveSession, sessionStore } from '../lib/session';
 import { registerUserService, stopUserServices, wipeUserData } from '../lib/userData';
 import { followChanges } from './liveUpdates';
 import { pushChannel } from './push';
@@ -24,6 +25,12 @@ registerUserService({
   },
 });
 
+/** Takes up the sign-in that the app had when it last closed. */
+export async function resumeSession(): Promise<void> {
+  // The keychain of iOS outlives the app, so after a reinstall it holds tokens for a server that is forgotten.
+  await ((await loadServerAddress()) ? loadSession() : saveSession(null));
+}
+
 export async function enterSession(session: Session): Promise<void> {
   onlineStore.set(true);
   await saveSession(session);
@@ -36,6 +43,5 @@ export async function signOut(userId: string): Promise<void> {
   if (refreshToken) call(authRoutes.signOut, { body: { refreshToken } }).catch(() => {});
   stopUserServices();
   forgetLink();
-  await saveSession(null);
-  await wipeUserData(userId);
+  await saveSession(null).finally(() => wipeUserData(userId));
 }

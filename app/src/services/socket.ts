@@ -4,9 +4,11 @@ import { createSignal, type Unsubscribe } from '../lib/listeners';
 import { onlineStore } from '../lib/online';
 import { serverUrl } from '../lib/server';
 import { sessionStore } from '../lib/session';
-import { checkConnection } from './connection';
+import { checkConnection, linkDisturbed } from './connection';
 
 const PING_MS = 15_000;
+/** How long a socket that may have been cut gets to answer. */
+const PROBE_MS = 3000;
 const LONGEST_WAIT_MS = 15_000;
 
 const frames = createSignal<ServerFrame>();
@@ -20,7 +22,9 @@ let current: WebSocket | undefined;
 let admitted = false;
 let failures = 0;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
-let pingTimer: ReturnType<typeof setInterval> | undefined;
+let pingTimer: ReturnType<typeof setTimeout> | undefined;
+/** Whether anything has come since the last ping. */
+let heard = false;
 
 /** Sends a frame if the socket is open, and says whether it did. */
 function send(frame: ClientFrame): boolean {
@@ -31,7 +35,7 @@ function send(frame: ClientFrame): boolean {
 
 function disconnect(): void {
   clearTimeout(retryTimer);
-  clearInterval(pingTimer);
+  clearTimeout(pingTimer);
   admitted = false;
   if (!current) return;
   current.onopen = current.onmessage = current.onclose = null;
@@ -46,23 +50,25 @@ function retryLater(): void {
   if (wanted) retryTimer = setTimeout(connect, waitMs);
 }
 
+function lost(): void {
+  retryLater();
+  if (onlineStore.get()) void checkConnection();
+}
+
+/** Pings, and gives up on a socket that stays silent: a dead link gives no close event for minutes. */
+function probe(waitMs: number): void {
+  clearTimeout(pingTimer);
+  heard = false;
+  send({ type: 'ping' });
+  pingTimer = setTimeout(() => (heard ? probe(PING_MS) : lost()), waitMs);
+}
+
 function connect(): void {
   disconnect();
   const token = sessionStore.get()?.accessToken;
   if (!wanted || !token) return;
   const opened = (current = new WebSocket(serverUrl(socketPath).replace(/^http/, 'ws'), ['bearer', token]));
-  let heard = false;
-
-  const lost = (): void => {
-    retryLater();
-    if (onlineStore.get()) void checkConnection();
-  };
-  // A dead link gives no close event for minutes.
-  pingTimer = setInterval(() => {
-    if (!heard) return lost();
-    heard = false;
-    send({ type: 'ping' });
-  }, PING_MS);
+  probe(PING_MS);
 
   opened.onopen = () => {
     for (const courseId of rooms.keys()) send({ type: 'join', courseId });
@@ -86,6 +92,10 @@ function connect(): void {
 }
 
 onlineStore.subscribe((online) => online && wanted && connect());
+linkDisturbed.subscribe(() => {
+  if (admitted) probe(PROBE_MS);
+  else if (wanted && !current) connect();
+});
 
 /** The signed-in user's one connection to the server. */
 export const socket = {

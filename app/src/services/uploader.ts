@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type Cue, subtitleRoutes } from '@vlm/contract/subtitles';
 import { type UploadKind, uploadRoutes } from '@vlm/contract/uploads';
+import { keepAwake } from '../lib/awake';
 import { ApiError, isGone, messageOf, UnreachableError } from '../lib/errors';
 import { call } from '../lib/http';
 import { newId } from '../lib/ids';
-import { createStore } from '../lib/listeners';
+import { createStore, type Unsubscribe } from '../lib/listeners';
 import { onlineStore } from '../lib/online';
 import { type FileRecord, type PickedFile, reopenFile } from '../lib/pickFiles';
 import { refreshTopic } from '../lib/queries';
@@ -36,6 +37,7 @@ export const uploadStore = createStore<UploadTask[]>([]);
 const handles = new Map<string, PickedFile>();
 let storageKey: string | undefined;
 let running: { id: string; controller: AbortController; ended: Promise<void> } | undefined;
+let letSleep: Unsubscribe | undefined;
 let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
 const filesOf = <F extends FileRecord>(task: NewTask<F>): F[] => [
@@ -176,11 +178,19 @@ export async function cancelUpload(id: string): Promise<void> {
 }
 
 onlineStore.subscribe((online) => online && resume());
+uploadStore.subscribe((tasks) => {
+  if (tasks.some(({ state }) => ['waiting', 'sending', 'reconnecting'].includes(state)))
+    return void (letSleep ??= keepAwake());
+  letSleep?.();
+  letSleep = undefined;
+});
 
 registerUserService({
   async start(userId) {
-    storageKey = userKey(userId, 'uploads');
-    const stored = JSON.parse((await AsyncStorage.getItem(storageKey)) ?? '[]') as UploadTask[];
+    const key = (storageKey = userKey(userId, 'uploads'));
+    const stored = JSON.parse((await AsyncStorage.getItem(key)) ?? '[]') as UploadTask[];
+    // The sign-in may have ended meanwhile.
+    if (key !== storageKey) return;
     for (const record of stored.flatMap(filesOf)) {
       const file = reopenFile(record);
       if (file) handles.set(record.uri, file);

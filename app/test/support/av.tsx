@@ -10,4 +10,5 @@ export function Video({ ref, ...props }) {
 }
 
 export const Audio = { setAudioModeAsync: jest.fn(async () => {}) };
+export const PitchCorrectionQuality = { Medium: 'TimeDomain' };
 export const ResizeMode = { CONTAIN: 'contain' };

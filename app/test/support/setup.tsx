@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import './datePicker';
+import './hermes';
 import { FakeSocket, server } from './server';
 import { files, rows, secrets } from './storage';
 
@@ -7,6 +8,11 @@ jest.mock('expo/fetch', () => ({ fetch: require('./server').fetch }));
 jest.mock('@react-native-async-storage/async-storage', () => require('./storage').asyncStorage);
 jest.mock('expo-secure-store', () => require('./storage').secureStore);
 jest.mock('expo-file-system', () => require('./storage').fileSystem);
+jest.mock('expo-file-system/legacy', () => require('./storage').legacyFileSystem);
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-av', () => require('./av'));
 jest.mock('expo-screen-orientation', () => ({
@@ -14,8 +20,8 @@ jest.mock('expo-screen-orientation', () => ({
   lockAsync: jest.fn(async () => {}),
   unlockAsync: jest.fn(async () => {}),
 }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-document-picker', () => require('./storage').documentPicker);
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('expo-linking', () => ({ createURL: () => 'vlm:///', getLinkingURL: jest.fn(() => null) }));
 jest.mock('@react-native-community/netinfo', () =>
@@ -52,6 +58,15 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
 });
 
 Object.assign(globalThis, { WebSocket: FakeSocket });
+
+const complaints: unknown[][] = [];
+console.error = console.warn = (...complaint) => {
+  // FlashList lays itself out on timers of its own, which fire between a test's steps and so outside any act().
+  if (!String(complaint[0]).includes('not wrapped in act')) complaints.push(complaint);
+};
+
+// React's and React Native's complaints, such as a missing key or a crash that a boundary caught, fail the test.
+afterEach(() => expect(complaints.splice(0)).toEqual([]));
 
 beforeEach(() => {
   server.reset();

@@ -26,8 +26,9 @@ export const asyncStorage = {
 export const secrets = new Map<string, string>();
 
 export const secureStore = {
-  getItemAsync: async (key: string) => secrets.get(key) ?? null,
-  setItemAsync: async (key: string, value: string) => void secrets.set(key, value),
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  getItemAsync: jest.fn(async (key: string) => secrets.get(key) ?? null),
+  setItemAsync: jest.fn(async (key: string, value: string) => void secrets.set(key, value)),
   deleteItemAsync: async (key: string) => void secrets.delete(key),
 };
 
@@ -55,13 +56,13 @@ class Entry {
 }
 
 class File extends Entry {
-  static downloadFileAsync = jest.fn();
   get size() {
     return files.get(this.uri)?.length ?? 0;
   }
   write = (content: string | Uint8Array) => void files.set(this.uri, Buffer.from(content));
   text = async () => files.get(this.uri)!.toString();
   open() {
+    if (!this.uri.startsWith('file:')) throw new Error('This method cannot be used with content URIs');
     const bytes = files.get(this.uri)!;
     return {
       offset: 0,
@@ -77,4 +78,35 @@ export const fileSystem = {
   File,
   Directory: Entry,
   Paths: { cache: new Entry('file:///cache'), document: new Entry('file:///documents') },
+};
+
+/** Other apps' files, by their content:// address. */
+const documents = new Map<string, Buffer>();
+
+export const documentPicker = { getDocumentAsync: jest.fn() };
+
+/** What the user will choose in the next picker, by name. */
+export function offerFiles(chosen: Record<string, Buffer>) {
+  documentPicker.getDocumentAsync.mockImplementationOnce(async ({ copyToCacheDirectory }) => ({
+    assets: Object.entries(chosen).map(([name, bytes]) => {
+      const uri = `${copyToCacheDirectory ? 'file:///cache/DocumentPicker' : 'content://media'}/${Math.random()}`;
+      (copyToCacheDirectory ? files : documents).set(uri, bytes);
+      return { name, uri, lastModified: 1 };
+    }),
+  }));
+}
+
+/** Script it to give the `status` and `bytes` of the next download. */
+export const download = jest.fn();
+
+export const legacyFileSystem = {
+  FileSystemSessionType: { FOREGROUND: 1 },
+  copyAsync: jest.fn(async ({ from, to }) => void files.set(to, documents.get(from)!)),
+  createDownloadResumable: (url: string, uri: string) => ({
+    async downloadAsync() {
+      const { status = 200, bytes } = await download(url);
+      files.set(uri, bytes);
+      return { status, uri };
+    },
+  }),
 };

@@ -1,10 +1,12 @@
-import { Audio, type AVPlaybackStatus, ResizeMode, Video } from 'expo-av';
-import { type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
+import { Audio, type AVPlaybackStatus, PitchCorrectionQuality, ResizeMode, Video } from 'expo-av';
+import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Source, SurfaceProps } from '../../lib/playback';
 
 /** Without these, iOS lands on a keyframe that may be seconds away. */
 const exactly = { seekMillisToleranceBefore: 0, seekMillisToleranceAfter: 0 };
+/** Without a quality, iOS ignores `shouldCorrectPitch` and a faster voice gets higher. This one suits speech. */
+const samePitch = { shouldCorrectPitch: true, pitchCorrectionQuality: PitchCorrectionQuality.Medium };
 const ignore = (): void => undefined;
 
 /** The phone's player is part of the app, so there is nothing to fetch ahead. */
@@ -13,7 +15,10 @@ export const preparePlayer = ignore;
 function Load(props: SurfaceProps & { source: Source }): ReactElement {
   const { ref, source, playing, speed, volume } = props;
   const video = useRef<Video>(null);
-  const state = useRef({ loaded: false, advancing: false, target: source.startMs as number | undefined });
+  const state = useRef({ loaded: false, moved: false, target: source.startMs as number | undefined });
+  // The status is sent whole on every change, so a position left in it would be sought again at each pause.
+  const [start, setStart] = useState<object>({ positionMillis: source.startMs });
+  useEffect(() => void (state.current.moved = false), [playing]);
 
   function seek(positionMillis: number): void {
     state.current.target = positionMillis;
@@ -33,13 +38,15 @@ function Load(props: SurfaceProps & { source: Source }): ReactElement {
     const { current } = state;
     if (!current.loaded) {
       current.loaded = true;
+      setStart({});
       return seek(current.target ?? 0);
     }
     if (current.target !== undefined) return;
     // Android calls it buffering whenever it fetches, so `isPlaying` alone says whether the picture moves.
     const advancing = status.isPlaying;
-    const interrupted = current.advancing && !status.shouldPlay;
-    current.advancing = advancing;
+    // A call, a pulled headset or leaving the app stops the player, but leaves its `shouldPlay` on.
+    const interrupted = playing && current.moved && !advancing && !status.isBuffering;
+    current.moved ||= playing && advancing;
     props.onReading({
       positionMs: status.positionMillis,
       bufferedMs: status.playableDurationMillis ?? 0,
@@ -55,7 +62,7 @@ function Load(props: SurfaceProps & { source: Source }): ReactElement {
       source={{ uri: source.url }}
       shouldPlay={playing}
       rate={speed}
-      shouldCorrectPitch
+      status={{ ...samePitch, ...start }}
       volume={volume}
       progressUpdateIntervalMillis={250}
       resizeMode={ResizeMode.CONTAIN}

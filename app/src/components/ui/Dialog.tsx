@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../../constants/common';
 import { colors, radius, shadows, sizes, space } from '../../lib/tokens';
 import { IconButton } from './Button';
 import { useFocusRecovery } from './focus';
+import { KeyboardRoom } from './KeyboardRoom';
 import { Inline } from './Layout';
 import { useRoom } from './room';
 import { Text } from './Text';
@@ -53,7 +54,7 @@ export function Sheet(props: SheetProps): ReactElement {
       onRequestClose={onClose}
       onDismiss={onClosed}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardRoom style={styles.scrim}>
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
@@ -73,7 +74,7 @@ export function Sheet(props: SheetProps): ReactElement {
             {scroll ? <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView> : content}
           </View>
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardRoom>
     </Modal>
   );
 }

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useSyncExternalStore } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../../constants/common';
 import { onlineStore } from '../../lib/online';
@@ -8,6 +8,7 @@ import { colors, sizes, space } from '../../lib/tokens';
 import type { CourseTab } from '../../navigation/routes';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
+import { KeyboardRoom } from './KeyboardRoom';
 import { Column, Inline, Page, type Width } from './Layout';
 import { useRoom } from './room';
 import { Text } from './Text';
@@ -99,7 +100,7 @@ export function Screen(props: Props): ReactElement {
   const sides = !fullScreen && { paddingLeft: left, paddingRight: right };
   const paddingBottom = fullScreen || toBottomEdge ? 0 : bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-paddingBottom} style={styles.screen}>
+    <KeyboardRoom keyboardVerticalOffset={-paddingBottom} style={styles.screen}>
       {!fullScreen && (
         <View role="banner" style={[styles.header, sides, { paddingTop: top }]}>
           <Header {...props} />
@@ -116,7 +117,7 @@ export function Screen(props: Props): ReactElement {
           </Column>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   );
 }
 
