@@ -69,6 +69,16 @@ describe.each(Object.entries(expected))('%s', (name, cases) => {
   });
 });
 
+test('a model gets plain punctuation for what it lacks, and names the letters and symbols that it lacks', async () => {
+  const model = await Model.load(await prepared('marian-en-mul'));
+  expect(model.vocabulary.legible('Good morning.')).toEqual({ text: 'Good morning.' });
+  expect(model.vocabulary.legible('“Roots” — it’s • £3 植物')).toEqual({
+    text: `"Roots" - it's   £3 植物`,
+    unknown: '£植物',
+  });
+  await model.release();
+});
+
 describe('conversion', () => {
   test('rounded weights stay close, and no pair of them can overflow 16 bits', () => {
     const row = fc.array(fc.integer({ min: -1000, max: 1000 }), { minLength: 1, maxLength: 9 });

@@ -214,6 +214,21 @@ describe('what must survive', () => {
     );
   });
 
+  test.for([
+    ['It costs £11 a week.', '£', 'IT COSTS £11 A WEEK.'],
+    ['Say спасибо, like Dvor\u030cák.', 'спаибоř', 'SAY спасибо, LIKE Dvořák.'],
+    ['The word 光合作用 is long.', '光合作用', 'THE WORD 光合作用 IS LONG.'],
+    ['Только русский.', 'Толькрусий', 'Только русский.'],
+  ])('what the model cannot spell comes through: %s', async ([text, lacks, translation]) => {
+    async function run(given) {
+      const characters = [...given.normalize()];
+      const known = characters.filter((each) => !lacks.includes(each));
+      const unknown = characters.filter((each) => lacks.includes(each)).join('');
+      return { text: known.join('').toUpperCase(), cutShort: false, unknown };
+    }
+    expect(await translateFaithfully(text, run)).toBe(translation);
+  });
+
   test('a sentence on which the model loops is translated in halves', async () => {
     const run = async (text) =>
       text.includes(', ') ? { text: 'la la', cutShort: true } : { text: text.toUpperCase(), cutShort: false };

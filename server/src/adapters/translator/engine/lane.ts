@@ -9,7 +9,7 @@ const GROUP = 8;
 /** A script that the vocabulary spells letter by letter takes several tokens for each of the source. */
 const outputLimit = (source: number[]): number => Math.min(MAX_TOKENS, 6 * source.length + 24);
 
-type Sentence = Row & { request: Request };
+type Sentence = Row & { request: Request; unknown?: string };
 
 /** One model's requests of one priority: those that wait, and the batch that is being decoded. */
 export class Lane {
@@ -47,7 +47,8 @@ export class Lane {
 
   private rowFor(model: Model, request: Request): Sentence[] {
     try {
-      const row = { ...model.vocabulary.encode(request.text, request.prompt), output: [], request };
+      const { text, unknown } = model.vocabulary.legible(request.text);
+      const row = { ...model.vocabulary.encode(text, request.prompt), output: [], request, unknown };
       if (row.source.length <= MAX_TOKENS) return [row];
       this.reply({ id: request.id, text: '', cutShort: true });
     } catch (error) {
@@ -72,7 +73,7 @@ export class Lane {
       ended(row) || loopLength(row.output) > 0 || row.output.length >= outputLimit(row.source);
     for (const row of batch.remove(isOver)) {
       const text = model.vocabulary.decode(row.output.slice(0, row.output.length - loopLength(row.output)));
-      this.reply({ id: row.request.id, text, cutShort: !ended(row) });
+      this.reply({ id: row.request.id, text, cutShort: !ended(row), unknown: row.unknown });
     }
   }
 }

@@ -17,6 +17,8 @@ export interface Output {
   text: string;
   /** The sentence was too long, or the model repeated itself or did not stop, so `text` is only its start. */
   cutShort: boolean;
+  /** The sentence's letters and symbols that the model does not have, and so has left out or guessed at. */
+  unknown?: string;
 }
 
 export type Reply = { id: number } & (Output | { error: string });

@@ -4,6 +4,14 @@ import type { Prompt } from './messages';
 
 const CONTROL_PIECE = /^(<(unk|pad|\/?s)>|>>\w+<<|__\w+__)$/;
 
+/** What stands in for punctuation that a vocabulary lacks. */
+function plainMark(mark: string): string {
+  if (/\p{Pd}/u.test(mark)) return '-';
+  if (/[‘’‚‛]/u.test(mark)) return "'";
+  if (/\p{Quotation_Mark}/u.test(mark)) return '"';
+  return /\p{Cf}/u.test(mark) ? '' : ' ';
+}
+
 /** Text to token ids and back. */
 export class Vocabulary {
   private readonly tokenizer: Tokenizer;
@@ -23,6 +31,23 @@ export class Vocabulary {
     const id = this.ids.get(token ?? '');
     if (id === undefined) throw new Error(`${this.manifest.model} has no language token ${token}.`);
     return id;
+  }
+
+  private knows(text: string): boolean {
+    return this.tokenizer.tokenize(text).every((piece) => piece !== '<unk>' && this.ids.has(piece));
+  }
+
+  /** The text with plain punctuation for any that the model lacks, and the other characters that it lacks, in NFC. */
+  legible(given: string): { text: string; unknown?: string } {
+    if (this.knows(given)) return { text: given };
+    const unknown = new Set<string>();
+    const text = given.normalize().replace(/\S/gu, (character) => {
+      if (this.knows(character)) return character;
+      if (/(?![%‰§&@])[\p{P}\p{Cf}]/u.test(character)) return plainMark(character);
+      unknown.add(character);
+      return character;
+    });
+    return { text, unknown: [...unknown].join('') };
   }
 
   /** What the encoder reads, and the tokens that the decoder is given before it chooses its own. */

@@ -33,9 +33,8 @@ async function translateAround(spans: Span[], run: RunModel): Promise<string> {
   return (await Promise.all(texts)).join('');
 }
 
-/** Translates one sentence so that its URLs, code, formulas and numbers survive, and something always comes back. */
-export async function translateFaithfully(text: string, run: RunModel): Promise<string> {
-  const attempts = [spansOf(text), spansOf(text, true)];
+async function translateKeeping(text: string, run: RunModel, unknown?: string): Promise<string> {
+  const attempts = [spansOf(text, { unknown }), spansOf(text, { unknown, numbers: true })];
   const tried = new Set<string>();
   for (const spans of attempts) {
     const open = spans.map((span) => (span.kept ? ' ' : span.text)).join('');
@@ -47,4 +46,18 @@ export async function translateFaithfully(text: string, run: RunModel): Promise<
     if (translation && keepsNumbers(open, translation)) return translation;
   }
   return translateAround(attempts[1]!, run);
+}
+
+/**
+ * Translates one sentence so that its URLs, code, formulas and numbers survive, as does whatever the model cannot spell,
+ * such as a currency sign or a word in another script. Something always comes back.
+ */
+export async function translateFaithfully(text: string, run: RunModel): Promise<string> {
+  let unknown = '';
+  const translation = await translateKeeping(text, async (part) => {
+    const output = await run(part);
+    unknown += output.unknown ?? '';
+    return output;
+  });
+  return unknown ? translateKeeping(text.normalize(), run, unknown) : translation;
 }

@@ -7,7 +7,7 @@ export interface Span {
 }
 
 const CODE = /`[^`]+`|\$(?=[^$]*[\\^_=])[^$\s][^$]*\$(?!\d)/;
-const TOKEN = new RegExp(`${CODE.source}|[^\\s${UNSPACED}]+`, 'gu');
+const TOKEN = `${CODE.source}|[^\\s${UNSPACED}]+`;
 const SIGN = /^([=+*^<>|&!\p{Sm}]*[=+*^<>|\p{Sm}][=+*^<>|&!\p{Sm}]*|->)$/u;
 const WEAK_SIGN = /^[-/·]$/;
 const OPERAND =
@@ -57,14 +57,19 @@ function technicalTokens(tokens: Token[], isGreek: boolean): boolean[] {
   return kept;
 }
 
-/** Cuts a sentence into what the model may translate and what it may not. With `numbers`, those are kept too. */
-export function spansOf(text: string, numbers = false): Span[] {
-  const tokens = [...text.matchAll(TOKEN)].map(trimmed);
+/**
+ * Cuts a sentence into what the model may translate and what it may not. Words with an `unknown` character are kept
+ * too, and with `numbers`, so are those.
+ */
+export function spansOf(text: string, { numbers = false, unknown = '' } = {}): Span[] {
+  const escaped = [...unknown].map((character) => `\\u{${character.codePointAt(0)!.toString(16)}}`).join('');
+  const alsoKept = new RegExp(`[${escaped}${numbers ? '\\p{Nd}' : ''}]`, 'u');
+  const tokens = [...text.matchAll(new RegExp(`${TOKEN}|[${escaped}]+`, 'gu'))].map(trimmed);
   const kept = technicalTokens(tokens, /\p{sc=Greek}{4}/u.test(text));
   const spans: Span[] = [];
   let done = 0;
   tokens.forEach((token, at) => {
-    if (!kept[at] && !(numbers && /\p{Nd}/u.test(token.text))) return;
+    if (!kept[at] && !alsoKept.test(token.text)) return;
     const between = text.slice(done, token.start);
     const last = spans.at(-1);
     if (last && !/[\p{L}\p{N}]/u.test(between)) last.text += between + token.text;
