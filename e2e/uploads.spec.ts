@@ -41,9 +41,11 @@ test('acceptance 3: an uploaded video with a VTT file becomes ready, and student
     'Week 2.mp4': video,
     'week 2.vtt': vtt('Café au lait'),
     'stray.srt': '',
+    'Slides.pdf': '',
   };
   await choose(page, 'Choose files', await onDisk(files));
   await expect(page.getByText('No video goes with this file')).toBeVisible();
+  await expect(page.getByText('Slides.pdf is not a video or subtitle file')).toBeVisible();
   await review(page, 'upload-plan');
   await page.getByRole('button', { name: 'Upload 2 lectures' }).click();
   await expect(page.getByText('Ready. Students have been notified.')).toHaveCount(2);
@@ -76,7 +78,15 @@ test('a bad subtitle file and a broken video each fail with their cause, and an 
   await page.getByRole('button', { name: 'Upload 2 lectures' }).click();
   await expect(page.getByText(/timestamp on line 3/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Retry' })).toHaveCount(2);
+  await expect(page.getByText('2 failed')).toBeVisible();
   await review(page, 'upload-failed');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  const retried = page.waitForResponse(/\/retry$/);
+  await page.getByRole('button', { name: 'Retry b', exact: true }).click();
+  expect((await retried).ok()).toBe(true);
+  await expect(page.getByText('The video is being processed again.')).toBeVisible();
+  await expect(page.getByText(/cannot be read as video or sound/)).toBeVisible();
 });
 
 test('a file survives a lost reply, a refused token and a reload, and a student downloads the same bytes', async ({

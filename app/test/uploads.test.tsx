@@ -40,8 +40,14 @@ beforeEach(() => {
     cueCount: 1,
     firstCues: [{ index: 0, startMs: 0, endMs: 9, text: 'Café' }],
   });
-  server.on(videoRoutes.get, { ...params, state: 'ready' });
+  becomes({ state: 'ready' });
 });
+
+function becomes(video) {
+  server.on(videoRoutes.list, () => ({
+    items: server.calls(uploadRoutes.complete).map(({ params }) => ({ ...params, title: 'cells', ...video })),
+  }));
+}
 
 async function choose(button, chosen: Record<string, Buffer>) {
   offerFiles(chosen);
@@ -118,11 +124,11 @@ test('an upload goes on by itself after the app restarts', async () => {
 test('a bad subtitle file does not stop the video, and Retry leads to another file', async () => {
   const error = 'Line 4 has a broken timestamp.';
   server.on(subtitleRoutes.put, refusal(422, error));
-  server.on(videoRoutes.get, { ...params, state: 'failed', error, errorSource: 'subtitles' });
+  becomes({ state: 'failed', error, errorSource: 'subtitles' });
   const { currentRoute } = await upload({ 'cells.mp4': lecture, 'cells.srt': Buffer.from('?') });
   await screen.findByText(error);
   expect(stored.equals(lecture)).toBe(true);
-  press('Retry');
+  press('Retry cells');
   expect(currentRoute()?.name).toBe('Subtitles');
 });
 

@@ -32,6 +32,7 @@ export const subtitleText = {
   follow: 'Back to current line',
 
   searchCourse: 'Search what is said in the videos',
+  searchCourseShort: 'Search subtitles',
   keepTyping: `Type at least ${limits.searchMin} characters`,
   tooLong: `A search can have up to ${limits.searchMax} characters`,
   noHits: 'No matches',
@@ -64,7 +65,5 @@ export const trackText = {
   removeTitle: (name: string): string => `Remove the ${name} subtitles?`,
   removeHint: 'Students can no longer read or search them.',
   removeSourceHint: 'Students can no longer read or search them, or the machine translations made from them.',
-  failedTitle: 'The subtitle file could not be read',
   retryWithout: 'Retry without this file',
-  retried: 'The video is on its way again. Students are notified when it is ready.',
 } as const;

@@ -22,6 +22,7 @@ export const uploadText = {
   unpaired: 'No video goes with this file, so it will not be uploaded.',
   tooLarge: (name: string, limit: number): string =>
     `${name} is larger than the limit of ${formatBytes(limit)}, so it was left out.`,
+  notALecture: (name: string): string => `${name} is not a video or subtitle file, so it was left out.`,
   unreadable: (name: string): string =>
     `${name} can no longer be read. It may have been moved or changed. Cancel, and choose it again.`,
   sending: 'Uploading',
@@ -35,6 +36,8 @@ export const uploadText = {
   failed: 'Failed',
   processing: 'Processing',
   ready: 'Ready. Students have been notified.',
+  readyOf: (ready: number, count: number): string => `${ready} of ${count} ready`,
+  failures: (count: number): string => `${count} failed`,
   watch: 'Watch',
   cancel: (name: string): string => `Cancel the upload of ${name}`,
   dismiss: (name: string): string => `Dismiss ${name}`,

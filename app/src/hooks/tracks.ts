@@ -2,6 +2,7 @@ import { limits } from '@vlm/contract/limits';
 import { type Cue, type SubtitleFormat, subtitleRoutes, type Track } from '@vlm/contract/subtitles';
 import { type VideoDetail, videoRoutes } from '@vlm/contract/videos';
 import { useEffect, useState } from 'react';
+import { videoText } from '../constants/player';
 import { trackText as text } from '../constants/subtitles';
 import { messageOf } from '../lib/errors';
 import { confirm, showSnack } from '../lib/feedback';
@@ -44,7 +45,10 @@ export function useTrackEditing(video: VideoDetail): TrackEditing {
   const refresh = [videoRoutes.get, videoRoutes.list];
   const put = useRouteMutation(subtitleRoutes.put, { refresh, quiet: true });
   const removal = useRouteMutation(subtitleRoutes.remove, { refresh, onSuccess: () => setSaved(undefined) });
-  const retrial = useRouteMutation(videoRoutes.retry, { refresh, onSuccess: () => showSnack(text.retried) });
+  const retrial = useRouteMutation(videoRoutes.retry, {
+    refresh,
+    onSuccess: () => showSnack(videoText.retried),
+  });
   const retry = (): void => retrial.mutate({ params: { id } });
 
   const picked = draft?.file;

@@ -1,18 +1,18 @@
 import { type CourseFile, fileRoutes } from '@vlm/contract/files';
 import type { ReactElement } from 'react';
-import { UploadCard } from '../components/UploadCard';
 import { Badge, Button, IconButton, type IconName, Inline, List, Notice, Row } from '../components/ui';
 import { fileText as text, uploadText } from '../constants/uploads';
 import { useOnline } from '../contexts/connection';
 import { useRouteMutation } from '../hooks/api';
 import { useCourse } from '../hooks/courses';
 import { useFiles, useOpenFile } from '../hooks/files';
-import { askToCancel, useFilePicker, useUploads } from '../hooks/uploads';
+import { useFilePicker, useUploads } from '../hooks/uploads';
 import { confirm } from '../lib/feedback';
 import { formatBytes, formatDate } from '../lib/format';
 import { inNameOrder } from '../lib/pairing';
 import type { TabProps } from '../navigation/routes';
-import { retryUpload, startUploads } from '../services/uploader';
+import { startUploads } from '../services/uploader';
+import { UploadCard } from './parts/UploadCard';
 
 const icons: Record<string, IconName> = {
   image: 'image-outline',
@@ -34,13 +34,7 @@ function FileUploads({ courseId }: TabProps): ReactElement {
       {!online && <Notice tone="warning" text={uploadText.offline} />}
       <Notice tone="danger" text={refusal} />
       {tasks.map((task) => (
-        <UploadCard
-          key={task.id}
-          task={task}
-          onRetry={() => retryUpload(task.id)}
-          onChooseAgain={pick}
-          onClose={() => askToCancel(task)}
-        />
+        <UploadCard key={task.id} task={task} onChooseAgain={pick} />
       ))}
     </>
   );

@@ -1,26 +1,25 @@
 import type { Course } from '@vlm/contract/courses';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { LanguageField } from '../components/LanguageField';
-import { LecturePlan } from '../components/LecturePlan';
-import { UploadCard } from '../components/UploadCard';
-import { Button, Card, Notice, QueryView, Screen, Text } from '../components/ui';
+import { Button, Card, Inline, Notice, QueryView, Screen, Text } from '../components/ui';
+import { LecturePlan } from '../components/videos/LecturePlan';
 import { uploadText as text } from '../constants/uploads';
 import { useOnline } from '../contexts/connection';
 import { useCourse } from '../hooks/courses';
-import { askToCancel, useFilePicker, useUploads } from '../hooks/uploads';
+import { useFilePicker } from '../hooks/uploads';
 import { pairFiles } from '../lib/pairing';
 import type { PickedFile } from '../lib/pickFiles';
 import type { ScreenProps } from '../navigation/routes';
-import { forgetUploads, retryUpload, startUploads } from '../services/uploader';
-import { UploadedLecture } from './parts/UploadedLecture';
+import { startUploads } from '../services/uploader';
+import { LectureUploads } from './parts/LectureUploads';
 
 function Uploads({ course }: { course: Course }): ReactElement {
   const online = useOnline();
-  const tasks = useUploads(course.id, 'video');
   const [picked, setPicked] = useState<PickedFile[]>([]);
   const [language, setLanguage] = useState(course.language);
   const { lectures, unpaired } = pairFiles(picked, language);
-  const { pick, refusal } = useFilePicker(course.id, 'video', (files) =>
+  const { pick, refusal, clearRefusal } = useFilePicker(course.id, 'video', (files) =>
     setPicked((before) => [
       ...before.filter((old) => files.every(({ name }) => name !== old.name)),
       ...files,
@@ -43,6 +42,7 @@ function Uploads({ course }: { course: Course }): ReactElement {
     );
     for (const file of unpaired) file.release();
     setPicked([]);
+    clearRefusal();
   }
 
   if (course.myRole !== 'instructor') return <Notice tone="warning" text={text.instructorsOnly} />;
@@ -54,7 +54,6 @@ function Uploads({ course }: { course: Course }): ReactElement {
         </Text>
         {!online && <Notice tone="warning" text={text.offline} />}
         <Notice tone="danger" text={refusal} />
-        {picked.length > 0 && <LecturePlan {...{ lectures, unpaired }} onRemove={remove} />}
         {lectures.some(({ subtitles }) => subtitles.length > 0) && (
           <LanguageField
             label={text.language}
@@ -63,35 +62,28 @@ function Uploads({ course }: { course: Course }): ReactElement {
             onChange={setLanguage}
           />
         )}
-        <Button
-          icon="folder-open-outline"
-          kind={picked.length > 0 ? 'secondary' : 'primary'}
-          label={picked.length > 0 ? text.chooseMore : text.choose}
-          disabled={!online}
-          onPress={pick}
-        />
-        {lectures.length > 0 && (
+        <Inline wrap>
           <Button
-            icon="cloud-upload-outline"
-            label={text.start(lectures.length)}
+            icon="folder-open-outline"
+            kind={lectures.length > 0 ? 'secondary' : 'primary'}
+            label={picked.length > 0 ? text.chooseMore : text.choose}
             disabled={!online}
-            onPress={start}
+            onPress={pick}
+            style={styles.button}
           />
-        )}
+          {lectures.length > 0 && (
+            <Button
+              icon="cloud-upload-outline"
+              label={text.start(lectures.length)}
+              disabled={!online}
+              onPress={start}
+              style={styles.button}
+            />
+          )}
+        </Inline>
+        {picked.length > 0 && <LecturePlan {...{ lectures, unpaired }} onRemove={remove} />}
       </Card>
-      {tasks.map((task) => (
-        <UploadCard
-          key={task.id}
-          task={task}
-          onRetry={() => retryUpload(task.id)}
-          onChooseAgain={pick}
-          onClose={() =>
-            task.state === 'sent' ? forgetUploads(({ id }) => id === task.id) : askToCancel(task)
-          }
-        >
-          <UploadedLecture task={task} />
-        </UploadCard>
-      ))}
+      <LectureUploads courseId={course.id} onChooseAgain={pick} />
     </>
   );
 }
@@ -109,3 +101,5 @@ export function UploadScreen({ route: { params } }: ScreenProps<'Upload'>): Reac
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

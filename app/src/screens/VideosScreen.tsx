@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type Video, videoRoutes } from '@vlm/contract/videos';
+import type { Video } from '@vlm/contract/videos';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { preparePlayer } from '../components/player/VideoSurface';
@@ -8,37 +8,23 @@ import { ContinueCard } from '../components/videos/ContinueCard';
 import { VideoRow } from '../components/videos/VideoRow';
 import { videoText as text } from '../constants/player';
 import { subtitleText } from '../constants/subtitles';
-import { useRouteMutation } from '../hooks/api';
 import { useCourse } from '../hooks/courses';
+import { useVideoActions } from '../hooks/videoActions';
 import { useVideos } from '../hooks/videos';
-import { confirm } from '../lib/feedback';
 import { space } from '../lib/tokens';
 import type { TabProps } from '../navigation/routes';
 import { SearchResults } from './parts/SearchResults';
 import { VideoDialog } from './parts/VideoDialog';
 
-const refresh = [videoRoutes.list];
-
 function VideoList({ courseId, teaches }: TabProps & { teaches: boolean }): ReactElement {
-  const navigation = useNavigation();
   const videos = useVideos(courseId);
-  const update = useRouteMutation(videoRoutes.update, { refresh });
-  const remove = useRouteMutation(videoRoutes.remove, { refresh });
-  const retry = useRouteMutation(videoRoutes.retry, { refresh });
+  const { open, openSubtitles, retry, move, askToDelete } = useVideoActions();
   const [editing, setEditing] = useState<{ video: Video; index: number }>();
   const resume = videos.data?.pages[0]?.resume;
   const count = videos.items?.length ?? 0;
   useEffect(() => (count > 0 ? preparePlayer() : undefined), [count]);
 
-  const open = ({ id }: Video): void => navigation.navigate('Player', { videoId: id });
-  const openSubtitles = ({ id }: Video): void => navigation.navigate('Subtitles', { videoId: id });
-
   function menuOf(video: Video, index: number): ReactElement {
-    const params = { id: video.id };
-    const move = (by: number) => (): void => update.mutate({ params, body: { position: index + by } });
-    async function askToDelete(): Promise<void> {
-      if (await confirm(text.confirmDelete(video.title))) remove.mutate({ params });
-    }
     return (
       <Menu
         key={video.id}
@@ -47,9 +33,13 @@ function VideoList({ courseId, teaches }: TabProps & { teaches: boolean }): Reac
         items={[
           { icon: 'pencil-outline', label: text.rename, onPress: () => setEditing({ video, index }) },
           { icon: 'document-text-outline', label: text.subtitles, onPress: () => openSubtitles(video) },
-          index > 0 && { icon: 'arrow-up', label: text.moveUp, onPress: move(-1) },
-          index < count - 1 && { icon: 'arrow-down', label: text.moveDown, onPress: move(1) },
-          { icon: 'trash-outline', label: text.delete, danger: true, onPress: askToDelete },
+          index > 0 && { icon: 'arrow-up', label: text.moveUp, onPress: () => move(video, index - 1) },
+          index < count - 1 && {
+            icon: 'arrow-down',
+            label: text.moveDown,
+            onPress: () => move(video, index + 1),
+          },
+          { icon: 'trash-outline', label: text.delete, danger: true, onPress: () => askToDelete(video) },
         ]}
       />
     );
@@ -71,11 +61,7 @@ function VideoList({ courseId, teaches }: TabProps & { teaches: boolean }): Reac
             video={video}
             menu={teaches && menuOf(video, index)}
             onOpen={() => open(video)}
-            onRetry={() =>
-              video.errorSource === 'subtitles'
-                ? openSubtitles(video)
-                : retry.mutate({ params: { id: video.id } })
-            }
+            onRetry={() => retry(video)}
           />
         )}
       />
@@ -92,7 +78,12 @@ export function VideosScreen({ courseId }: TabProps): ReactElement {
     <View style={styles.fill}>
       <Column style={styles.bar}>
         <View style={styles.fill}>
-          <SearchBox label={subtitleText.searchCourse} value={typed} onChangeText={setTyped} />
+          <SearchBox
+            label={subtitleText.searchCourse}
+            placeholder={teaches ? subtitleText.searchCourseShort : subtitleText.searchCourse}
+            value={typed}
+            onChangeText={setTyped}
+          />
         </View>
         {teaches && (
           <Button

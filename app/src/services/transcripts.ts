@@ -16,6 +16,8 @@ interface Kept {
 type Packed = [startMs: number, endMs: number, text: string];
 
 const CATALOGUE = 'vlm.transcripts';
+/** Tells at once that a revision is not kept, so that its request need not wait for storage. */
+let onDevice = new Set<string>();
 let turn: Promise<unknown> = Promise.resolve();
 
 /** Changes what is kept, one change at a time. Where storage fails, the app only loses the offline copy. */
@@ -23,8 +25,8 @@ function revise(change: (kept: Kept[]) => Kept[], write?: (kept: Kept[]) => void
   async function run(): Promise<void> {
     const before = JSON.parse((await AsyncStorage.getItem(CATALOGUE)) ?? '[]') as Kept[];
     const after = change(before);
-    const staying = new Set(after.map(({ revision }) => revision));
-    for (const { revision } of before) if (!staying.has(revision)) removeTranscript(revision);
+    onDevice = new Set(after.map(({ revision }) => revision));
+    for (const { revision } of before) if (!onDevice.has(revision)) removeTranscript(revision);
     await (after.length > 0
       ? AsyncStorage.setItem(CATALOGUE, JSON.stringify(after))
       : AsyncStorage.removeItem(CATALOGUE));
@@ -56,7 +58,7 @@ export async function loadCues(
   signal: AbortSignal,
 ): Promise<Cue[]> {
   const userId = sessionStore.get()?.user.id ?? '';
-  const kept = await readKept(revision).catch(() => undefined);
+  const kept = onDevice.has(revision) ? await readKept(revision).catch(() => undefined) : undefined;
   const cues =
     kept?.cues ?? (await call(subtitleRoutes.cues, { params: { id }, query: { lang }, signal })).items;
   const text = kept?.text ?? JSON.stringify(cues.map((cue): Packed => [cue.startMs, cue.endMs, cue.text]));
@@ -69,7 +71,7 @@ export async function loadCues(
 }
 
 registerUserService({
-  start: (userId) => void revise((kept) => kept.filter((entry) => entry.userId === userId)),
+  start: async (userId) => void (await revise((kept) => kept.filter((entry) => entry.userId === userId))),
   wipe: async () => void (await revise(() => [])),
   dropCourse: (courseId) => void revise((kept) => kept.filter((entry) => entry.courseId !== courseId)),
 });

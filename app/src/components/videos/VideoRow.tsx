@@ -1,12 +1,12 @@
 import type { Video } from '@vlm/contract/videos';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { commonText } from '../../constants/common';
 import { videoText as text } from '../../constants/player';
 import { formatClock, formatDate } from '../../lib/format';
 import { colors, radius, space } from '../../lib/tokens';
-import { Badge, Button, Inline, Notice, ProgressBar, Text, Touchable } from '../ui';
+import { Badge, Inline, Notice, ProgressBar, Text, Touchable } from '../ui';
 import { Poster } from './Poster';
+import { VideoFailure } from './VideoFailure';
 
 interface Props {
   video: Video;
@@ -61,15 +61,6 @@ export function VideoRow({ video, menu, onOpen, onRetry }: Props): ReactElement 
   const ready = state === 'ready';
   const Main = ready ? Touchable : View;
   const wide = useWindowDimensions().width > 600;
-  const retry = state === 'failed' && (
-    <Button
-      compact
-      kind="secondary"
-      label={commonText.retry}
-      accessibilityLabel={text.retry(title)}
-      onPress={onRetry}
-    />
-  );
   return (
     <View style={styles.card}>
       <View style={styles.row}>
@@ -86,7 +77,11 @@ export function VideoRow({ video, menu, onOpen, onRetry }: Props): ReactElement 
       </View>
       {!ready && !!error && (
         <View style={styles.notice}>
-          <Notice tone={retry ? 'danger' : 'warning'} text={error} action={retry} />
+          {state === 'failed' ? (
+            <VideoFailure {...{ video, onRetry }} />
+          ) : (
+            <Notice tone="warning" text={error} />
+          )}
         </View>
       )}
     </View>

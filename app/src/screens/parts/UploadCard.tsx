@@ -1,20 +1,32 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { commonText } from '../constants/common';
-import { uploadText as text } from '../constants/uploads';
-import { missingFiles, type UploadTask } from '../services/uploader';
-import { Button, Card, IconButton, IconDisc, Inline, Notice, ProgressBar, Text } from './ui';
+import { Button, Card, IconButton, IconDisc, Inline, Notice, ProgressBar, Text } from '../../components/ui';
+import { commonText } from '../../constants/common';
+import { uploadText as text } from '../../constants/uploads';
+import { messageOf } from '../../lib/errors';
+import { confirm, showSnack } from '../../lib/feedback';
+import {
+  cancelUpload,
+  forgetUploads,
+  missingFiles,
+  retryUpload,
+  type UploadTask,
+} from '../../services/uploader';
 
 interface Props {
   task: UploadTask;
-  onRetry(): void;
   onChooseAgain(): void;
-  /** Cancels the upload, or dismisses one that is sent. */
-  onClose(): void;
   children?: ReactNode;
 }
 
-export function UploadCard({ task, onRetry, onChooseAgain, onClose, children }: Props): ReactElement {
+/** Cancels the upload, or dismisses one that is sent. */
+async function close({ id, file, state, sentBytes }: UploadTask): Promise<void> {
+  if (state === 'sent') return forgetUploads((task) => task.id === id);
+  if (sentBytes > 0 && !(await confirm(text.confirmCancel(file.name)))) return;
+  await cancelUpload(id).catch((error: unknown) => showSnack(messageOf(error)));
+}
+
+export function UploadCard({ task, onChooseAgain, children }: Props): ReactElement {
   const { file, kind, state, sentBytes, bytesPerSec, error } = task;
   return (
     <Card>
@@ -27,7 +39,7 @@ export function UploadCard({ task, onRetry, onChooseAgain, onClose, children }: 
           icon="close"
           size={20}
           label={(state === 'sent' ? text.dismiss : text.cancel)(file.name)}
-          onPress={onClose}
+          onPress={() => close(task)}
         />
       </Inline>
       {state !== 'sent' && (
@@ -42,7 +54,9 @@ export function UploadCard({ task, onRetry, onChooseAgain, onClose, children }: 
         <Notice
           tone="danger"
           text={error}
-          action={<Button compact kind="secondary" label={commonText.retry} onPress={onRetry} />}
+          action={
+            <Button compact kind="secondary" label={commonText.retry} onPress={() => retryUpload(task.id)} />
+          }
         />
       )}
       {state === 'needsFiles' && (
