@@ -20,12 +20,6 @@ export const pageVideos = (
 ): Promise<Page<VideoRow>> =>
   paginate((onlyReady ? readyIn : inCourse)(db, courseId).selectAll(), page, ['position', 'id']);
 
-export const readyVideos = (
-  db: Db,
-  courseId: string,
-): Promise<Pick<VideoRow, 'id' | 'title' | 'sourceLang'>[]> =>
-  readyIn(db, courseId).select(['id', 'title', 'sourceLang']).orderBy('position').execute();
-
 export const nextReady = (db: Db, video: VideoRow): Promise<Pick<VideoRow, 'id' | 'title'> | undefined> =>
   readyIn(db, video.courseId)
     .select(['id', 'title'])

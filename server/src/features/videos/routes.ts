@@ -1,6 +1,6 @@
 import { videoRoutes } from '@vlm/contract/videos';
 import type { Routes } from '../../http/router';
-import * as videos from './service';
+import * as videos from './catalogue';
 
 export const routes: Routes = ({ on, ctx }) => {
   on(videoRoutes.list, ({ caller, params, query }) => videos.listVideos(ctx, caller, params.id, query));
