@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { SearchBox } from '../src/components/ui';
 import { preferences } from '../src/lib/preferences';
 import { SearchResults } from '../src/screens/parts/SearchResults';
+import { press } from './support/input';
 import { aCourse, renderScreen, server, setOnline } from './support/render';
-import { press } from './support/subtitles';
 
 const course = aCourse();
 const hit = (videoId, startMs, text) => ({

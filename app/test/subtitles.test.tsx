@@ -4,9 +4,10 @@ import { Platform, StyleSheet } from 'react-native';
 import { queryClient } from '../src/lib/queries';
 import { signOut } from '../src/services/session';
 import { loadCues } from '../src/services/transcripts';
+import { press } from './support/input';
 import { server, setOnline } from './support/render';
 import { files } from './support/storage';
-import { aTrack, cuesOf, overlay, press, watch } from './support/subtitles';
+import { aTrack, cuesOf, overlay, watch } from './support/subtitles';
 
 jest.mock('../src/lib/transcriptFiles', () => ({
   ...jest.requireActual('../src/lib/transcriptFiles'),

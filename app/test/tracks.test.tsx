@@ -4,9 +4,10 @@ import { subtitleRoutes } from '@vlm/contract/subtitles';
 import { videoRoutes } from '@vlm/contract/videos';
 import { shareAsync } from 'expo-sharing';
 import { SubtitlesScreen } from '../src/screens/SubtitlesScreen';
+import { press } from './support/input';
 import { aCourse, refusal, renderScreen, server, setOnline } from './support/render';
 import { files, offerFiles } from './support/storage';
-import { aLecture, aTrack, cuesOf, press } from './support/subtitles';
+import { aLecture, aTrack, cuesOf } from './support/subtitles';
 
 async function open(tracks, fields = {}, myRole = 'instructor') {
   const course = aCourse({ myRole });

@@ -2,8 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subtitleRoutes } from '@vlm/contract/subtitles';
 import { translationFailure, translationRoutes } from '@vlm/contract/translations';
 import { preferences } from '../src/lib/preferences';
+import { press } from './support/input';
 import { aCourse, refusal, server, setOnline } from './support/render';
-import { aTrack, cuesOf, overlay, press, watch } from './support/subtitles';
+import { aTrack, cuesOf, overlay, watch } from './support/subtitles';
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'de-CH' }] }));
 

@@ -22,7 +22,7 @@ function update(courseId: string, change: (log: ChatLog) => ChatLog): ChatLog | 
   return queryClient.setQueryData<ChatLog>(logKey(courseId), (log) => log && change(log));
 }
 
-export const catchUp = (courseId: string): Promise<void> =>
+const catchUp = (courseId: string): Promise<void> =>
   refreshWhere((query) => query.queryKey.at(-1) === 'log' && courseOf(query) === courseId);
 
 /** The log brought up to date. After a long absence it starts afresh from the latest page. */

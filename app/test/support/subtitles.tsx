@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { describeLanguage } from '@vlm/contract/languages';
 import { subtitleRoutes } from '@vlm/contract/subtitles';
 import { translationRoutes } from '@vlm/contract/translations';
@@ -34,11 +34,6 @@ export const aLecture = (courseId: string, tracks: object[], fields = {}) => ({
   tracks,
   ...fields,
 });
-
-export async function press(name: string | RegExp, role = 'button') {
-  const target = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(target));
-}
 
 /** What the overlay shows, without Android's direction marks. */
 export const overlay = () =>
