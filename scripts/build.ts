@@ -8,6 +8,7 @@ import { build } from 'esbuild';
 import manifest from '../package.json';
 import { expoEnv, root, run } from './programs';
 import { writeServiceWorker } from './serviceWorker';
+import { cutWebFonts } from './webFonts';
 
 const dist = join(root, 'dist');
 const web = join(dist, 'web');
@@ -45,7 +46,7 @@ async function buildServer(): Promise<void> {
 
 async function compress(path: string): Promise<void> {
   const bytes = await readFile(path);
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 11 };
   await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes, { params }));
   await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
@@ -63,6 +64,7 @@ async function buildWeb(): Promise<void> {
     'app/service-worker.js',
     'app/metro.config.js',
     'app/babel.config.js',
+    'scripts/webFonts.ts',
   ];
   const hash = createHash('sha256');
   for (const path of inputs.flatMap((input) => filesIn(join(root, input))))
@@ -73,15 +75,18 @@ async function buildWeb(): Promise<void> {
 
   console.log('Building the web app…');
   await rm(web, { recursive: true, force: true });
+  const fonts = join(root, 'app/dist/fonts');
+  const sources = filesIn(join(root, 'app/src')).map((path) => readFileSync(path, 'utf8'));
+  await cutWebFonts(fonts, sources.join());
   run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', web], {
     cwd: join(root, 'app'),
-    env: expoEnv,
+    env: { ...expoEnv, WEB_FONTS: fonts },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   await writeServiceWorker(web, filesIn(web));
   await Promise.all(
     filesIn(web)
-      .filter((path) => /\.(js|css|ttf)$/.test(path))
+      .filter((path) => /\.(js|css)$/.test(path))
       .map(compress),
   );
   writeFileSync(stamp, wanted);

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type Quiz, type QuizFields, quizLimits, quizRoutes } from '@vlm/contract/quizzes';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 import { Controller, useFieldArray } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { DateTimeField } from '../components/quizzes/DateTimeField';
@@ -20,6 +20,8 @@ import type { ScreenProps } from '../navigation/routes';
 /** A long quiz stays quick to type in, as only the question that changed is drawn again. */
 const StillQuestion = memo(QuestionEditor);
 
+const FIRST_DRAWN = 3;
+
 function Editor({ courseId, quiz }: { courseId: string; quiz?: Quiz }): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
@@ -28,6 +30,8 @@ function Editor({ courseId, quiz }: { courseId: string; quiz?: Quiz }): ReactEle
   const [first] = useState(() => (quiz ? formOf(quiz) : blankQuiz(serverNow())));
   const { control, handleSubmit, formState } = useSchemaForm(quizForm, first);
   const { fields, append, move, remove } = useFieldArray({ control, name: 'questions' });
+  // The top of a long quiz shows first, and the rest is drawn while it is read.
+  const drawn = useDeferredValue<number>(quizLimits.questions, FIRST_DRAWN);
   const leave = useLeaveGuard(formState.isDirty);
 
   function onSuccess(saved: Quiz): void {
@@ -99,7 +103,7 @@ function Editor({ courseId, quiz }: { courseId: string; quiz?: Quiz }): ReactEle
         ))}
       </Card>
       {frozen && <Notice text={text.frozen} />}
-      {fields.map(({ id, prompt }, index) =>
+      {fields.slice(0, drawn).map(({ id, prompt }, index) =>
         frozen ? (
           <Card key={id} title={resultText.question(index + 1)}>
             <Text>{prompt}</Text>
