@@ -7,6 +7,7 @@ import { outboxText } from '../constants/discussion';
 import { useSession } from '../contexts/session';
 import { askBeforeClosing } from '../lib/browserTabs';
 import { confirm, showError, showSnack } from '../lib/feedback';
+import { together } from '../lib/listeners';
 import { sessionStore } from '../lib/session';
 import { userKey } from '../lib/userData';
 import { courseLost } from '../services/liveUpdates';
@@ -59,12 +60,11 @@ export function useRescue(courseId: string, unsaved: () => Write | false): void 
       const write = unsaved();
       if (write) outbox.keep(write, reason).catch(showError);
     }
-    const stops = [
+    return together(
       courseLost.subscribe((lost) => lost === courseId && keep(courseText.lost)),
       sessionStore.subscribe((session) => session === null && keep(outboxText.signInEnded)),
       askBeforeClosing(() => unsaved() !== false),
-    ];
-    return () => stops.forEach((stop) => stop());
+    );
   });
 }
 

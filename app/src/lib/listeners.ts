@@ -1,6 +1,12 @@
 export type Unsubscribe = () => void;
 
-export interface Signal<T> {
+/** One function that ends all of these subscriptions. */
+export const together =
+  (...stops: Unsubscribe[]): Unsubscribe =>
+  () =>
+    stops.forEach((stop) => stop());
+
+interface Signal<T> {
   subscribe(listener: (value: T) => void): Unsubscribe;
   emit(value: T): void;
 }

@@ -3,7 +3,7 @@ import { type ChatMessage, chatRoutes } from '@vlm/contract/chat';
 import { limits } from '@vlm/contract/limits';
 import { type ChatLog, counted, logOf, withChanges, withDeletion, withEarlier } from '../lib/chatLog';
 import { call } from '../lib/http';
-import type { Unsubscribe } from '../lib/listeners';
+import { together, type Unsubscribe } from '../lib/listeners';
 import { courseOf, keyOf, queryClient, refreshWhere } from '../lib/queries';
 import { socket } from './socket';
 
@@ -57,12 +57,11 @@ export const hearMessage = (message: ChatMessage): void =>
 
 /** Keeps an open chat's log in step with the socket. */
 export function followChat(courseId: string): Unsubscribe {
-  const stops = [
+  return together(
     socket.on('message', ({ message }) => message.courseId === courseId && hearMessage(message)),
     socket.on('deleted', ({ id, ...frame }) => {
       if (frame.courseId === courseId) hear(courseId, frame.revision, (log) => withDeletion(log, id));
     }),
     socket.on('joined', (frame) => frame.courseId === courseId && catchUp(courseId)),
-  ];
-  return () => stops.forEach((stop) => stop());
+  );
 }

@@ -3,7 +3,7 @@ import { authRoutes } from '@vlm/contract/auth';
 import { AppState } from 'react-native';
 import { UnreachableError } from '../lib/errors';
 import { call, unanswered } from '../lib/http';
-import { createSignal, type Unsubscribe } from '../lib/listeners';
+import { createSignal, together, type Unsubscribe } from '../lib/listeners';
 import { watchNetwork } from '../lib/network';
 import { onlineStore } from '../lib/online';
 import { serverUrl } from '../lib/server';
@@ -39,15 +39,14 @@ export function watchConnection(): Unsubscribe {
     focusManager.setFocused(state === 'active');
     if (state === 'active') linkDisturbed.emit();
   });
-  const stops = [
+  return together(
     linkDisturbed.subscribe(checkConnection),
     watchNetwork(linkDisturbed.emit),
     unanswered.subscribe((route) => route !== authRoutes.health && onlineStore.get() && checkConnection()),
     () => appState.remove(),
-  ];
-  return () => {
-    latest++;
-    clearTimeout(timer);
-    for (const stop of stops) stop();
-  };
+    () => {
+      latest++;
+      clearTimeout(timer);
+    },
+  );
 }

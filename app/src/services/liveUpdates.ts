@@ -3,7 +3,7 @@ import { courseRoutes } from '@vlm/contract/courses';
 import { notificationRoutes } from '@vlm/contract/notifications';
 import { isGone } from '../lib/errors';
 import { call } from '../lib/http';
-import { createSignal, type Unsubscribe } from '../lib/listeners';
+import { createSignal, together, type Unsubscribe } from '../lib/listeners';
 import { courseOf, queryClient, queryGone, refreshRoutes, refreshTopic, refreshWhere } from '../lib/queries';
 import { dropCourse } from '../lib/userData';
 import { pushChannel } from './push';
@@ -41,7 +41,7 @@ export function loseCourse(courseId: string): void {
 
 /** Keeps the query cache in step with what the socket reports. */
 export function followChanges(): Unsubscribe {
-  const stops = [
+  return together(
     socket.on('changed', ({ courseId, topic, revoked }) => {
       if (revoked) return loseCourse(courseId);
       if (topic !== 'course') return refreshTopic(courseId, topic);
@@ -59,6 +59,5 @@ export function followChanges(): Unsubscribe {
     queryGone.subscribe(([path, params]) => {
       if (path === courseRoutes.get.path) loseCourse((params as { id: string }).id);
     }),
-  ];
-  return () => stops.forEach((stop) => stop());
+  );
 }

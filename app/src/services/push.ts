@@ -1,6 +1,6 @@
 import { type Notification, notificationRoutes } from '@vlm/contract/notifications';
 import { call } from '../lib/http';
-import { createSignal, type Unsubscribe } from '../lib/listeners';
+import { createSignal, together, type Unsubscribe } from '../lib/listeners';
 import { onlineStore } from '../lib/online';
 import { socket } from './socket';
 
@@ -43,14 +43,11 @@ export const pushChannel: PushChannel = {
     }
 
     const timer = setInterval(() => onlineStore.get() && !socket.isConnected() && poll(), POLL_MS);
-    const stops = [
+    return together(
       socket.on('notification', ({ notification }) => arrive(notification, true)),
       socket.onConnect(poll),
-    ];
-    return () => {
-      stopped.abort();
-      clearInterval(timer);
-      for (const stop of stops) stop();
-    };
+      () => stopped.abort(),
+      () => clearInterval(timer),
+    );
   },
 };

@@ -11,7 +11,7 @@ export type Write = { id: string; courseId: string } & (
   | { kind: 'noteRemoval'; noteId: string }
 );
 
-export interface Waiting {
+interface Waiting {
   /** Epoch milliseconds, later for each write than for the one before. */
   queuedAt: number;
   /** Why the server would not take it. Such a write is a draft, and is not sent again unless the user asks. */
