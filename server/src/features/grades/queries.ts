@@ -96,14 +96,21 @@ export async function deleteItem(db: Db, id: string): Promise<void> {
   await db.deleteFrom('gradeItems').where('id', '=', id).execute();
 }
 
-export async function highestEntered(db: Db, gradeItemId: string): Promise<number> {
-  const { highest } = await db
+/** Someone whose entered score is above `milli`, whether or not they are still in the course. */
+export const enteredAbove = (
+  db: Db,
+  gradeItemId: string,
+  milli: number,
+): Promise<(GradeRow & { displayName: string }) | undefined> =>
+  db
     .selectFrom('grades')
-    .select((eb) => eb.fn.max<number | null>('milli').as('highest'))
+    .innerJoin('users', 'users.id', 'grades.userId')
+    .selectAll('grades')
+    .select('displayName')
     .where('gradeItemId', '=', gradeItemId)
-    .executeTakeFirstOrThrow();
-  return highest ?? 0;
-}
+    .where('milli', '>', milli)
+    .limit(1)
+    .executeTakeFirst();
 
 export const isStudent = async (db: Db, courseId: string, userId: string): Promise<boolean> =>
   (await studentsOf(db, courseId).select('userId').where('userId', '=', userId).execute()).length > 0;

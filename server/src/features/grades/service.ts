@@ -112,12 +112,18 @@ const saveItem = (
 ): Promise<GradeItemRow> =>
   queries.saveItem(db, { ...fields, id: randomUUID(), posted: 0, createdAt: clock.now() });
 
-async function requireRoomForScores({ db }: Context, { id, maxMilli }: GradeItemRow): Promise<void> {
-  const highest = await queries.highestEntered(db, id);
-  if (highest <= maxMilli) return;
+async function requireRoomForScores(
+  { db }: Context,
+  { id, courseId, maxMilli }: GradeItemRow,
+): Promise<void> {
+  const grade = await queries.enteredAbove(db, id, maxMilli);
+  if (!grade) return;
+  const remedy = (await queries.isStudent(db, courseId, grade.userId))
+    ? 'Lower that score first.'
+    : 'They are no longer a student here, so an admin must enrol them again before you can lower it.';
   throw conflict(
     'score_too_high',
-    `A score of ${fromMilli(highest)} is entered, which is more than the new maximum. Lower that score first.`,
+    `${grade.displayName} has a score of ${fromMilli(grade.milli)}, which is more than the new maximum. ${remedy}`,
   );
 }
 
@@ -170,7 +176,7 @@ export function updateItem(
       throw conflict('quiz_item', "This item's title and points come from its quiz. Edit the quiz instead.");
     if (quizId && posted && !(await queries.isReleased(tx.db, quizId)))
       throw conflict('quiz_not_released', "Release the quiz's results before you post its grades.");
-    await requireRoomForScores(tx, item);
+    if (item.maxMilli < before.maxMilli) await requireRoomForScores(tx, item);
     await queries.updateItem(tx.db, item);
     if (posted)
       await notify(
