@@ -40,6 +40,28 @@ test('the OpenAPI document describes the routes', async () => {
   expect([signIn.security, paths['/courses/{id}'].get.security]).toEqual([[], [{ bearer: [] }]]);
 });
 
+// Scripts depend on these. Other tests take their paths from the contract, and would follow a renaming unawares.
+const fixedRoutes = `
+  GET /health; POST /setup; POST /auth/login; POST /auth/invite/redeem; POST /auth/refresh; POST /invites;
+  GET POST /courses; GET PATCH DELETE /courses/{id}; PUT DELETE /courses/{id}/enrolments/{userId};
+  POST /uploads; GET PUT /uploads/{id}; POST /uploads/{id}/complete; GET /courses/{id}/files; GET /files/{id};
+  GET /courses/{id}/videos; GET /videos/{id}; POST /videos/{id}/retry; PUT /videos/{id}/subtitles/{lang};
+  GET /videos/{id}/cues; GET /courses/{id}/search; GET /languages; POST /videos/{id}/translations;
+  GET /videos/{id}/translations/{lang}; GET /notifications; GET /courses/{id}/messages;
+  GET POST /courses/{id}/threads; GET POST /threads/{id}/replies; PUT /notes/{id}; GET /courses/{id}/notes;
+  GET POST /courses/{id}/quizzes; GET /quizzes/{id}; POST /quizzes/{id}/publish; POST /quizzes/{id}/close;
+  POST /quizzes/{id}/release; POST /quizzes/{id}/attempts; GET /attempts/{id}; POST /attempts/{id}/submit;
+  PUT /attempts/{id}/answers/{questionId}; POST /courses/{id}/grade-items; PATCH /grade-items/{id};
+  PUT /grade-items/{id}/grades/{userId}; GET /courses/{id}/grades`;
+
+test('the routes that scripts depend on keep their names', async () => {
+  const { paths } = await (await fetch(`${server.url}/openapi.json`)).json();
+  for (const line of fixedRoutes.split(';')) {
+    const [path, ...methods] = line.trim().split(' ').reverse();
+    for (const method of methods) expect(paths[path], line).toHaveProperty(method.toLowerCase());
+  }
+});
+
 test('the root leads to the web app', async () => {
   const response = await fetch(server.url, { redirect: 'manual' });
   expect([response.status, response.headers.get('location')]).toEqual([302, '/app/']);
