@@ -19,7 +19,7 @@ export interface Context {
   mailer: Mailer;
   clock: Clock;
   log: Logger;
-  /** A local folder for work in progress, on the file system of the disk storage. It is emptied at start. */
+  /** A local folder for work in progress. It is emptied at start. */
   scratchDir: string;
   /** Signs tokens and links. */
   secret: Buffer;

@@ -1,11 +1,13 @@
 import { randomBytes } from 'node:crypto';
-import { mkdir, readFile, rename, rm, symlink, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, rm, symlink, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { courseRoutes } from '@vlm/contract/courses';
 import { fileRoutes } from '@vlm/contract/files';
 import { uploadRoutes } from '@vlm/contract/uploads';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { MINUTE } from '../src/adapters/clock';
+import { chunksKey } from '../src/adapters/storage/storage';
+import { fileKey } from '../src/features/files/service';
 import { download } from './support/backup';
 import { play } from './support/core-job';
 import { type TestServer, testServer } from './support/server';
@@ -71,6 +73,20 @@ test.each([
     expect(await download(instructor, id)).toEqual(bytes);
   }
   expect(await download(instructor, stored)).toEqual(bytes);
+});
+
+test.each([
+  ['gone', (path) => rm(path)],
+  ['cut short', (path) => truncate(path, 500)],
+])('an upload whose stored bytes are %s starts over', async (_, spoil) => {
+  const bytes = randomBytes(3000);
+  const { id, send, complete } = await openUpload('file', bytes);
+  await send(0, 1000);
+  await spoil(join(media, chunksKey(fileKey(course.id, id))));
+  expect(await send(1000)).toMatchObject({ status: 409, body: { offset: 0 } });
+  await send(0);
+  await complete();
+  expect(await download(instructor, id)).toEqual(bytes);
 });
 
 test('a video whose original is out of reach waits, says why, and finishes by itself', async () => {

@@ -94,8 +94,9 @@ export function diskStorage(root: string, scratch: string): Required<Storage> {
     async putChunk(key, offset, bytes) {
       const path = chunksOf(key);
       await makeFolder(dirname(path));
-      // Only the first chunk makes the file: a later one would leave zeros where the others belong.
       await withHandle(path, constants.O_WRONLY | (offset === 0 ? constants.O_CREAT : 0), async (file) => {
+        if ((await file.stat()).size < offset)
+          throw Object.assign(new Error(`${key} lacks bytes before ${offset}`), { code: 'ENOENT' });
         // A nearly full disk takes part of a write, and refuses only the next one.
         for (let done = 0; done < bytes.length;) {
           done += (await file.write(bytes, done, bytes.length - done, offset + done)).bytesWritten;

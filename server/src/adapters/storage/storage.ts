@@ -16,7 +16,10 @@ export interface Storage {
   put(key: string, body: Uint8Array | Readable): Promise<void>;
   /** Stores a finished local file, and takes it away. */
   putFile(key: string, path: string): Promise<void>;
-  /** Stores part of an object that stays invisible until `joinChunks`. A part may be written twice. */
+  /**
+   * Stores part of an object that stays invisible until `joinChunks`. A part may be written twice. It may reject with the
+   * code ENOENT when the parts before it are gone, and never leaves zeros in their place.
+   */
   putChunk(key: string, offset: number, bytes: Uint8Array): Promise<void>;
   /** Safe to repeat. */
   joinChunks(key: string, sizeBytes: number): Promise<void>;

@@ -9,6 +9,7 @@ import {
   type UploadResult,
 } from '@vlm/contract/uploads';
 import { DAY } from '../../adapters/clock';
+import { ignoreMissing } from '../../adapters/storage/storage';
 import { type Context, transact } from '../../context';
 import type { UploadRow } from '../../db/tables/core';
 import { conflict, invalid, notFound, tooLarge } from '../../errors';
@@ -86,8 +87,13 @@ export async function storeChunk(
   const end = offset + bytes.length;
   if (end > row.sizeBytes) throw invalid(`That chunk runs past the file's size of ${row.sizeBytes} bytes.`);
   if (bytes.length === 0) return { offset };
-  await ctx.storage.putChunk(row.storageKey, offset, bytes);
-  if (!(await queries.advance(ctx.db, row, { storedBytes: end, touchedAt: ctx.clock.now() }))) {
+  // With the earlier chunks gone from the store, the upload starts over.
+  const storedBytes =
+    (await ctx.storage.putChunk(row.storageKey, offset, bytes).then(() => end, ignoreMissing)) ?? 0;
+  if (
+    !(await queries.advance(ctx.db, row, { storedBytes, touchedAt: ctx.clock.now() })) ||
+    storedBytes < end
+  ) {
     // Cancelled while the chunk was on its way: it must not be left behind.
     if (!(await queries.findUpload(ctx.db, id))) await discard(ctx, row.storageKey);
     throw wrongOffset(await requireUpload(ctx, caller, id));
