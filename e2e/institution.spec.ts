@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { authRoutes } from '@vlm/contract/auth';
 import { PASSWORD } from '../server/test/support/client';
+import { say } from '../server/test/support/discussion';
 import { expect, review, signIn, startBuiltServer, test } from './support/test';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -104,6 +105,7 @@ test('a roster is previewed, imported into a course, and its links are saved', a
 });
 
 test('an account is renamed, its password changed, and it is deleted', async ({ room, open }) => {
+  await say(room.student, room.course.id);
   const elsewhere = await open(room.student);
   const page = await open(room.student, 'account');
   await page.getByLabel('Your name').fill('Another Name');
@@ -123,6 +125,10 @@ test('an account is renamed, its password changed, and it is deleted', async ({ 
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
   const body = { email: room.student.user.email, password: 'a new password' };
   expect((await room.student.send(authRoutes.signIn, { body })).status).toBe(401);
+
+  await page.goto(`${room.student.url}/app/courses/${room.course.id}/chat`);
+  await signIn(page, room.classmate);
+  await expect(page.getByText('Deleted user')).toBeVisible();
 });
 
 test('two tabs share one sign-in through refreshes, a sign-out and the next person', async ({

@@ -61,10 +61,13 @@ test("a link to what is gone, or is not the user's, leads somewhere and says why
   const myCourses = page.getByRole('heading', { name: 'My Courses' });
   await expect(seen(page, 'That course is no longer available.')).toBeVisible();
   await expect(myCourses).toBeVisible();
+  // With the list of courses on the device, two requests race to find that the course is gone.
+  await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain('Plant Biology');
   for (const path of [`courses/${crypto.randomUUID()}/new-thread`, 'members', 'no/such/page']) {
     await page.goto(`${admin.url}/app/${path}`);
     await expect(myCourses).toBeVisible();
   }
+  await expect(page).toHaveURL(/\/app\/courses$/);
   await page.goto(`${admin.url}/app/courses/${room.course.id}/quiz-editor`);
   await expect(seen(page, "Only the course's instructors can write quizzes")).toBeVisible();
   await page.goto(`${admin.url}/app/quizzes/${crypto.randomUUID()}`);

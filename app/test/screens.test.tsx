@@ -28,7 +28,7 @@ const expectOwnHeading = () =>
   waitFor(() => expect(screen.getAllByRole('heading')[0]).not.toHaveTextContent('My Courses'));
 
 // Whatever is not scripted answers 404. Each feature's own tests show its screens with data.
-test.each(pathsOf(linkingFor(true).config!.screens).filter((path) => path !== ''))(
+test.each(pathsOf(linkingFor(true).config!.screens).filter((path) => path !== 'courses'))(
   '%s opens by its link, and survives a subject that is gone and a lost network',
   async (path) => {
     await open(path);

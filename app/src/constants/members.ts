@@ -24,6 +24,7 @@ export const memberText = {
 
   invite: 'Invite',
   inviteTitle: 'Invite a person',
+  inviteNoCourse: 'To enrol them in the same step, invite them from the people page of a course.',
   createInvite: 'Create invitation',
   name: 'Name',
   role: 'Role',

@@ -40,8 +40,6 @@ export const joined = <Item>(...parts: (Item[] | undefined)[]): Item[] | undefin
   return items.length === 0 && parts.includes(undefined) ? undefined : items;
 };
 
-export const report = showError;
-
 export const draftActions: DraftActions = {
   retry: (write) => outbox.retry(write).catch(showError),
   copy: (write) => setStringAsync(textOf(write)).then(() => showSnack(outboxText.copied), showError),

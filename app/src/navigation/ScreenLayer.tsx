@@ -8,7 +8,7 @@ import { useMarkSeen } from '../hooks/notifications';
 import { NotificationBanner } from '../screens/parts/NotificationBanner';
 
 /** Where a banner would only repeat the screen, or a stray tap on it would cost quiz time. */
-const undisturbed = ['Notifications', 'QuizTaking'];
+const undisturbed = ['Notifications', 'Upload', 'QuizTaking'];
 
 function Notices(): ReactElement | null {
   const { name, params = {} } = useRoute();

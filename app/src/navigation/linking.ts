@@ -14,7 +14,8 @@ const signedOut: Config = {
 const signedIn: Config = {
   initialRouteName: 'MyCourses',
   screens: {
-    MyCourses: '',
+    // An empty path would give /app, which is outside the service worker's scope.
+    MyCourses: { path: 'courses', alias: [''] },
     Invite: 'invite',
     CourseHome: {
       path: 'courses/:courseId',

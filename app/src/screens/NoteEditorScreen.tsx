@@ -21,10 +21,10 @@ import { useSession } from '../contexts/session';
 import { useCourse } from '../hooks/courses';
 import { useLeaveGuard, useSchemaForm } from '../hooks/forms';
 import { saveNote, useNote } from '../hooks/notes';
-import { report, useRescue } from '../hooks/outbox';
+import { useRescue } from '../hooks/outbox';
 import { useVideos } from '../hooks/videos';
 import { parseClock } from '../lib/clockTime';
-import { showSnack } from '../lib/feedback';
+import { showError, showSnack } from '../lib/feedback';
 import { formatClock } from '../lib/format';
 import { newId } from '../lib/ids';
 import { keyOf, queryClient } from '../lib/queries';
@@ -89,7 +89,7 @@ function NoteForm({ route, navigation, note }: Props & { note?: Note }): ReactEl
     saveNote(courseId, note, { ...fields, videoTitle: titles.get(video.value) ?? null }).then(() => {
       if (!online) showSnack(text.queued);
       leave(navigation.goBack);
-    }, report),
+    }, showError),
   );
 
   const sharing = course?.settings.notesSharingEnabled ?? true;

@@ -9,8 +9,8 @@ import { noteText as text } from '../constants/discussion';
 import { useSession } from '../contexts/session';
 import { useCourse } from '../hooks/courses';
 import { deleteNote, useNote } from '../hooks/notes';
-import { draftActions, report } from '../hooks/outbox';
-import { confirm } from '../lib/feedback';
+import { draftActions } from '../hooks/outbox';
+import { confirm, showError } from '../lib/feedback';
 import { colors } from '../lib/tokens';
 import type { ScreenProps } from '../navigation/routes';
 import { PlayFromNote } from './parts/PlayFromNote';
@@ -23,7 +23,7 @@ export function NoteScreen({ route, navigation }: ScreenProps<'Note'>): ReactEle
   const own = query.data?.ownerId === user.id ? query.data : undefined;
 
   async function remove(note: Note): Promise<void> {
-    if (await confirm(text.confirmRemoval)) await deleteNote(note).then(navigation.goBack, report);
+    if (await confirm(text.confirmRemoval)) await deleteNote(note).then(navigation.goBack, showError);
   }
 
   const actions = own && (

@@ -10,8 +10,7 @@ import { useRouteMutation } from '../hooks/api';
 import { useCourse } from '../hooks/courses';
 import { useLeaveGuard } from '../hooks/forms';
 import { memberQueries } from '../hooks/members';
-import { messageOf } from '../lib/errors';
-import { showSnack } from '../lib/feedback';
+import { showError } from '../lib/feedback';
 import { pickFiles } from '../lib/pickFiles';
 import { saveFile } from '../lib/saveFile';
 import type { ScreenProps } from '../navigation/routes';
@@ -33,8 +32,6 @@ function saveLinks({ items }: RosterReport): Promise<void> {
     .map((row) => [row.displayName, row.email, row.role, row.code, row.link]);
   return saveFile({ name: text.fileName, mime: 'text/csv', text: toCsv([[...text.columns], ...rows]) });
 }
-
-const report = (error: unknown): void => showSnack(messageOf(error));
 
 export function RosterImportScreen({ navigation, route }: ScreenProps<'RosterImport'>): ReactElement {
   const courseId = route.params?.courseId;
@@ -68,7 +65,7 @@ export function RosterImportScreen({ navigation, route }: ScreenProps<'RosterImp
                 kind={linksAtRisk ? 'primary' : 'secondary'}
                 icon="download-outline"
                 label={text.saveCodes}
-                onPress={() => saveLinks(done).then(() => setLinksSaved(true), report)}
+                onPress={() => saveLinks(done).then(() => setLinksSaved(true), showError)}
               />
             )}
             <Button
@@ -133,7 +130,7 @@ export function RosterImportScreen({ navigation, route }: ScreenProps<'RosterImp
             icon="document-outline"
             label={text.chooseFile}
             disabled={preview.isPending}
-            onPress={() => pickRoster().then(check, report)}
+            onPress={() => pickRoster().then(check, showError)}
           />
           <Input
             multiline

@@ -6,7 +6,8 @@ import { Button, Field, Screen, SwitchRow } from '../components/ui';
 import { boardText as text } from '../constants/discussion';
 import { useCourse } from '../hooks/courses';
 import { useLeaveGuard, useSchemaForm } from '../hooks/forms';
-import { report, useRescue } from '../hooks/outbox';
+import { useRescue } from '../hooks/outbox';
+import { showError } from '../lib/feedback';
 import { newId } from '../lib/ids';
 import type { ScreenProps } from '../navigation/routes';
 import { outbox } from '../services/outbox';
@@ -29,7 +30,7 @@ export function ThreadEditorScreen({ route, navigation }: ScreenProps<'ThreadEdi
   const post = handleSubmit((draft) =>
     outbox
       .add({ ...draft, kind: 'thread', id: newId(), courseId })
-      .then(() => leave(navigation.goBack), report),
+      .then(() => leave(navigation.goBack), showError),
   );
 
   const mark = (name: keyof ThreadMarks, label: string, hint?: string): ReactElement => (

@@ -15,11 +15,6 @@ export const courseLost = createSignal<string>();
 /** The course list with its badges, and the notifications. */
 export const refreshOverview = (): Promise<void> => refreshRoutes(courseRoutes.list, notificationRoutes.list);
 
-function forgetCourse(courseId: string): void {
-  queryClient.removeQueries({ predicate: (query) => courseOf(query) === courseId });
-  dropCourse(courseId);
-}
-
 /** Access may have ended while the app was closed. A course on screen is left to its own request. */
 export function forgetCoursesBut(listed: { id: string }[]): void {
   const cached = new Set(queryClient.getQueryCache().getAll().map(courseOf));
@@ -28,14 +23,15 @@ export function forgetCoursesBut(listed: { id: string }[]): void {
     if (!courseId || socket.wants(courseId)) continue;
     // The list may be older than a grant, so the server has the last word.
     call(courseRoutes.get, { params: { id: courseId } }).catch(
-      (error: unknown) => isGone(error) && forgetCourse(courseId),
+      (error: unknown) => isGone(error) && loseCourse(courseId),
     );
   }
 }
 
 export function loseCourse(courseId: string): void {
   courseLost.emit(courseId);
-  forgetCourse(courseId);
+  queryClient.removeQueries({ predicate: (query) => courseOf(query) === courseId });
+  dropCourse(courseId);
   void refreshOverview();
 }
 

@@ -7,8 +7,7 @@ import Rendered, {
   renderRules,
   type RenderRules,
 } from 'react-native-markdown-display';
-import { messageOf } from '../../lib/errors';
-import { showSnack } from '../../lib/feedback';
+import { showError } from '../../lib/feedback';
 import { colors, fonts, radius, space, typography } from '../../lib/tokens';
 import { List, Text } from '../ui';
 import { piecesOf } from './markdownPieces';
@@ -19,7 +18,7 @@ parser.linkify.set({ fuzzyLink: false });
 parser.validateLink = (url: string): boolean => /^(https?:\/\/|mailto:)/i.test(url);
 
 function open(url: string): void {
-  if (parser.validateLink(url)) Linking.openURL(url).catch((error: unknown) => showSnack(messageOf(error)));
+  if (parser.validateLink(url)) Linking.openURL(url).catch(showError);
 }
 
 const link: RenderRules['link'] = ({ key, attributes: { href } }, children, _parents, styles) => (

@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 interface Props {
   title: string;
   subtitle?: string;
+  /** Cuts the title and the subtitle to this many lines. */
+  lines?: number;
   icon?: IconName;
   tone?: Tone;
   /** Text or a badge on the right. */
@@ -36,11 +38,16 @@ export function Row(props: Props): ReactElement {
       >
         {icon && !narrow && <IconDisc name={icon} tone={tone} />}
         <View style={[styles.words, !narrow && styles.fill]}>
-          <Text variant="strong" style={styles.hug}>
+          <Text variant="strong" numberOfLines={props.lines} style={styles.hug}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="small" color={inset || onPress ? 'subtle' : 'muted'} style={styles.hug}>
+            <Text
+              variant="small"
+              color={inset || onPress ? 'subtle' : 'muted'}
+              numberOfLines={props.lines}
+              style={styles.hug}
+            >
               {subtitle}
             </Text>
           )}

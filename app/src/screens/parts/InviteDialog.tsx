@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { fields } from '../../components/fields';
 import { InviteLink } from '../../components/members/InviteLink';
 import { RoleChoice } from '../../components/members/RoleChoice';
-import { Button, Field, FormDialog } from '../../components/ui';
+import { Button, Field, FormDialog, Notice } from '../../components/ui';
 import { memberText as text } from '../../constants/members';
 import { useRouteMutation } from '../../hooks/api';
 import { useSchemaForm } from '../../hooks/forms';
@@ -53,6 +53,7 @@ export function InviteDialog({ courseId, onClose }: { courseId?: string; onClose
             onSubmitEditing={() => submit()}
           />
           <RoleChoice value={watch('role')} onChange={(role) => setValue('role', role)} />
+          {!courseId && <Notice text={text.inviteNoCourse} />}
         </>
       )}
     </FormDialog>

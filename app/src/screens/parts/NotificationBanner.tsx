@@ -29,6 +29,7 @@ export function NotificationBanner(): ReactElement | null {
     <View role="status" style={[styles.place, { top: top + sizes.header + space.sm }]}>
       <NotificationRow
         notification={shown}
+        lines={1}
         style={styles.banner}
         onPress={() => {
           setShown(undefined);
