@@ -128,6 +128,8 @@ test('a phone on its side fills with the picture, whose controls fade while the 
   const { id } = await addReadyVideo(room.instructor, room.course.id, lecture);
   const page = await open(room.student, `videos/${id}?atMs=100000`);
   await expectPlayingFrom(page, 100);
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Emulation.setTouchEmulationEnabled', { enabled: true });
   await page.setViewportSize({ width: 844, height: 390 });
   await expect
     .poll(() => page.locator('video').boundingBox())

@@ -68,7 +68,6 @@ export const videoText = {
   uploading: 'Uploading',
   processing: 'Processing',
   failed: 'Failed',
-  subtitlesFailed: 'The subtitle file could not be read',
   retried: 'The video is being processed again.',
   retry: (title: string): string => `Retry ${title}`,
   actions: (title: string): string => `Actions for ${title}`,

@@ -65,5 +65,6 @@ export const trackText = {
   removeTitle: (name: string): string => `Remove the ${name} subtitles?`,
   removeHint: 'Students can no longer read or search them.',
   removeSourceHint: 'Students can no longer read or search them, or the machine translations made from them.',
+  failedTitle: 'The subtitle file could not be read',
   retryWithout: 'Retry without this file',
 } as const;

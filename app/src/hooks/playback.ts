@@ -1,11 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { VideoDetail } from '@vlm/contract/videos';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { useOnline } from '../contexts/connection';
-import { serverUrl } from '../lib/http';
+import { keepAwake } from '../lib/awake';
 import {
   behindLink,
   fixedQuality,
@@ -18,6 +17,7 @@ import {
 } from '../lib/playback';
 import { createPlaybackClock } from '../lib/playbackClock';
 import { preferences } from '../lib/preferences';
+import { serverUrl } from '../lib/server';
 import { settleProgress, stoppedAtSec } from '../services/watchProgress';
 import { usePreferences } from './preferences';
 import { useSavedProgress } from './videos';
@@ -36,16 +36,6 @@ function useHeld(condition: boolean, ms: number): boolean {
     return () => clearTimeout(timer);
   }, [condition, ms]);
   return condition && held;
-}
-
-function useAwake(awake: boolean, tag: string): void {
-  useEffect(() => {
-    if (!awake) return;
-    // Browsers refuse on plain HTTP and in a hidden tab.
-    const active = activateKeepAwakeAsync(tag);
-    active.catch(() => undefined);
-    return () => void active.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
-  }, [awake, tag]);
 }
 
 const startOf = (video: VideoDetail): number => resumeMs(stoppedAtSec(video), video.durationSec);
@@ -127,7 +117,8 @@ export function usePlayback(video: VideoDetail, query: UseQueryResult<VideoDetai
   useEffect(() => {
     if (!focused) setPlaying(false);
   }, [focused]);
-  useAwake(playing && !failed, video.id);
+  const awake = playing && !failed;
+  useEffect(() => (awake ? keepAwake() : undefined), [awake]);
   useSavedProgress(video.id, clock, started, playing);
 
   const seek = useCallback(

@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
-import { enterFullScreen } from '../lib/fullScreen';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { enterFullScreen, isHandheld } from '../lib/fullScreen';
+import { keyboardStore } from '../lib/keyboard';
 import { watchKeys } from '../lib/keys';
+import { sizes, space } from '../lib/tokens';
 
 export interface FullScreen {
   on: boolean;
@@ -13,7 +15,7 @@ export interface FullScreen {
 export function useFullScreen(possible: boolean): FullScreen {
   const { width, height } = useWindowDimensions();
   const shown = useIsFocused() && possible;
-  const sideways = width > height && height < 500 && width < 1000;
+  const sideways = isHandheld() && width > height && height < 500 && width < 1000;
   const [asked, setAsked] = useState(false);
   const [declined, setDeclined] = useState(false);
 
@@ -39,6 +41,29 @@ export function useFullScreen(possible: boolean): FullScreen {
   };
 }
 
+interface PlayerLayout {
+  /** The transcript is beside the picture, and not beneath it. */
+  beside: boolean;
+  /** The buttons do not fit beneath the picture. */
+  short: boolean;
+  /** Too little would be left for the transcript, so the page scrolls. */
+  cramped: boolean;
+  stageWidth: number;
+}
+
+/** How the picture and the transcript share the window. The picture takes what its height allows. */
+export function usePlayerLayout(controlsHeight: number): PlayerLayout {
+  const { width, height, fontScale } = useWindowDimensions();
+  const beside = width > height && width >= 640;
+  const short = height < 500;
+  const around = sizes.header + controlsHeight + 2 * space.md + (short ? 0 : sizes.touch + space.ms);
+  const inner = Math.min(width, sizes.wide + 2 * space.md) - 2 * space.md;
+  const byHeight = ((beside ? height - around : height * 0.4) * 16) / 9;
+  const byWidth = beside ? inner - space.md - Math.min(380, inner * 0.4) : inner;
+  const stageWidth = Math.min(byWidth, Math.max(340, byHeight));
+  return { beside, short, cramped: !beside && height / fontScale < 600, stageWidth };
+}
+
 /** Runs the action of a pressed key, while this screen is in front and nobody is typing. */
 export function useShortcuts(actions: Record<string, (() => void) | undefined>): void {
   const focused = useIsFocused();
@@ -55,14 +80,5 @@ export function useShortcuts(actions: Record<string, (() => void) | undefined>):
 }
 
 /** Whether a phone's keyboard takes up part of the screen. */
-export function useKeyboardOpen(): boolean {
-  const [open, setOpen] = useState(false);
-  useEffect(() => {
-    const watches = [
-      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
-      Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
-    ];
-    return () => watches.forEach((watch) => watch.remove());
-  }, []);
-  return open;
-}
+export const useKeyboardOpen = (): boolean =>
+  useSyncExternalStore(keyboardStore.subscribe, keyboardStore.get);

@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { videoText } from '../constants/player';
 import { trackText as text } from '../constants/subtitles';
 import { messageOf } from '../lib/errors';
-import { confirm, showSnack } from '../lib/feedback';
+import { confirm, showError, showSnack } from '../lib/feedback';
 import { call } from '../lib/http';
 import { languageInName } from '../lib/pairing';
 import { type PickedFile, pickFiles } from '../lib/pickFiles';
@@ -87,7 +87,7 @@ export function useTrackEditing(video: VideoDetail): TrackEditing {
     const name = `${video.title}.${lang}.${format}`;
     await call(subtitleRoutes.download, { params: { id, lang }, query: { format } })
       .then((content) => saveFile({ name, mime: mimes[format], text: content }))
-      .catch((failure: unknown) => showSnack(messageOf(failure)));
+      .catch(showError);
   }
 
   async function remove({ lang, name }: Track): Promise<void> {

@@ -16,3 +16,5 @@ export function enterFullScreen(onLeft: () => void): Unsubscribe {
     unlockAsync().catch(ignore);
   };
 }
+
+export const isHandheld = (): boolean => true;

@@ -15,3 +15,6 @@ export function enterFullScreen(onLeft: () => void): Unsubscribe {
     if (document.fullscreenElement) void document.exitFullscreen();
   };
 }
+
+/** A zoomed or small window on a desktop has the size of a phone on its side, but not its touch screen. */
+export const isHandheld = (): boolean => matchMedia('(pointer: coarse)').matches;

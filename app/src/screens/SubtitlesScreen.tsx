@@ -21,7 +21,6 @@ import {
   Text,
 } from '../components/ui';
 import { commonText } from '../constants/common';
-import { videoText } from '../constants/player';
 import { subtitleText, trackText as text } from '../constants/subtitles';
 import { useOnline } from '../contexts/connection';
 import { useRouteQuery } from '../hooks/api';
@@ -125,9 +124,7 @@ function Tracks({ video }: { video: VideoDetail }): ReactElement {
     // What follows a pick appears at the top, so the page starts afresh there.
     <Page key={draft?.file.uri}>
       {!online && <Notice tone="warning" text={text.offline} />}
-      {failed && !draft && (
-        <Notice tone="danger" title={videoText.subtitlesFailed} text={video.error ?? undefined} />
-      )}
+      {failed && !draft && <Notice tone="danger" title={text.failedTitle} text={video.error ?? undefined} />}
       {!failed && !draft && tracks.length === 0 && (
         <EmptyState icon="document-text-outline" title={subtitleText.none} message={text.emptyHint} />
       )}

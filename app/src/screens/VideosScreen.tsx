@@ -3,9 +3,10 @@ import type { Video } from '@vlm/contract/videos';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { preparePlayer } from '../components/player/VideoSurface';
-import { Button, Column, List, Menu, SearchBox } from '../components/ui';
+import { Button, Column, IconButton, List, Menu, SearchBox, useRoom } from '../components/ui';
 import { ContinueCard } from '../components/videos/ContinueCard';
 import { VideoRow } from '../components/videos/VideoRow';
+import { commonText } from '../constants/common';
 import { videoText as text } from '../constants/player';
 import { subtitleText } from '../constants/subtitles';
 import { useCourse } from '../hooks/courses';
@@ -73,6 +74,8 @@ function VideoList({ courseId, teaches }: TabProps & { teaches: boolean }): Reac
 export function VideosScreen({ courseId }: TabProps): ReactElement {
   const navigation = useNavigation();
   const teaches = useCourse(courseId).data?.myRole === 'instructor';
+  const { narrow } = useRoom();
+  const upload = (): void => navigation.navigate('Upload', { courseId });
   const [typed, setTyped] = useState('');
   return (
     <View style={styles.fill}>
@@ -80,18 +83,22 @@ export function VideosScreen({ courseId }: TabProps): ReactElement {
         <View style={styles.fill}>
           <SearchBox
             label={subtitleText.searchCourse}
-            placeholder={teaches ? subtitleText.searchCourseShort : subtitleText.searchCourse}
+            placeholder={
+              narrow
+                ? commonText.search
+                : teaches
+                  ? subtitleText.searchCourseShort
+                  : subtitleText.searchCourse
+            }
             value={typed}
             onChangeText={setTyped}
           />
         </View>
-        {teaches && (
-          <Button
-            compact
-            icon="cloud-upload-outline"
-            label={text.upload}
-            onPress={() => navigation.navigate('Upload', { courseId })}
-          />
+        {teaches && narrow && (
+          <IconButton icon="cloud-upload-outline" color="primaryDeep" label={text.upload} onPress={upload} />
+        )}
+        {teaches && !narrow && (
+          <Button compact icon="cloud-upload-outline" label={text.upload} onPress={upload} />
         )}
       </Column>
       {typed.trim() ? (

@@ -25,7 +25,7 @@ export interface ControlsProps {
   onDrag?(dragging: boolean): void;
 }
 
-/** The height of both rows. */
+/** The height of both rows, where the buttons fit on one. */
 export const controlsHeight = 2 * sizes.touch - space.sm;
 
 function Scrubber({ playback, onDrag }: Pick<ControlsProps, 'playback' | 'onDrag'>): ReactElement {
@@ -82,73 +82,82 @@ export function Controls(props: ControlsProps): ReactElement {
   return (
     <>
       <Scrubber playback={playback} onDrag={props.onDrag} />
-      <View style={styles.row}>
-        <IconButton
-          color="onDark"
-          size={26}
-          icon={playing ? 'pause' : ended ? 'reload' : 'play'}
-          label={playing ? text.pause : text.play}
-          onPress={() => playback.setPlaying(!playing)}
-        />
-        <Skip seconds={-10} playback={playback} />
-        <Skip seconds={10} playback={playback} />
-        {roomy && onNext && (
-          <IconButton color="onDark" size={20} icon="play-skip-forward" label={text.next} onPress={onNext} />
-        )}
-        {roomy && Platform.OS === 'web' && (
-          <>
-            <IconButton
-              color="onDark"
-              icon={volume ? 'volume-high' : 'volume-mute'}
-              label={volume ? text.mute : text.unmute}
-              onPress={playback.toggleMute}
-            />
-            <Slider
-              label={text.volume}
-              value={volume * 100}
-              max={100}
-              step={10}
-              valueText={`${Math.round(volume * 100)}%`}
-              onChange={(percent) => playback.setVolume(percent / 100)}
-              style={styles.volume}
-            />
-          </>
-        )}
-        <View style={styles.fill} />
-        {roomy && fullScreen && (
-          <IconButton color="onDark" icon="create-outline" label={text.addNote} onPress={props.onNote} />
-        )}
-        <Touchable aria-label={text.subtitles} onPress={() => onSheet('subtitles')} style={styles.button}>
-          <Icon name="logo-closed-captioning" size={22} color={subtitleLabel ? 'primaryLight' : 'onDark'} />
-          {roomy && !!subtitleLabel && (
-            <Text variant="label" color="onDark" numberOfLines={1} style={styles.language}>
-              {subtitleLabel}
-            </Text>
-          )}
-        </Touchable>
-        <Touchable
-          aria-label={`${text.speed} ${text.speedValue(speed)}`}
-          onPress={() => onSheet('speed')}
-          style={styles.button}
-        >
-          <Text variant="label" color="onDark" maxFontSizeMultiplier={1.2}>
-            {text.speedValue(speed)}
-          </Text>
-        </Touchable>
-        {hasPicture && (
+      <View style={styles.rows}>
+        <View style={styles.row}>
           <IconButton
             color="onDark"
-            icon="options-outline"
-            label={text.quality}
-            onPress={() => onSheet('quality')}
+            size={26}
+            icon={playing ? 'pause' : ended ? 'reload' : 'play'}
+            label={playing ? text.pause : text.play}
+            onPress={() => playback.setPlaying(!playing)}
           />
-        )}
-        <IconButton
-          color="onDark"
-          icon={fullScreen ? 'contract' : 'expand'}
-          label={fullScreen ? text.exitFullScreen : text.fullScreen}
-          onPress={props.onFullScreen}
-        />
+          <Skip seconds={-10} playback={playback} />
+          <Skip seconds={10} playback={playback} />
+          {roomy && onNext && (
+            <IconButton
+              color="onDark"
+              size={20}
+              icon="play-skip-forward"
+              label={text.next}
+              onPress={onNext}
+            />
+          )}
+          {roomy && Platform.OS === 'web' && (
+            <>
+              <IconButton
+                color="onDark"
+                icon={volume ? 'volume-high' : 'volume-mute'}
+                label={volume ? text.mute : text.unmute}
+                onPress={playback.toggleMute}
+              />
+              <Slider
+                label={text.volume}
+                value={volume * 100}
+                max={100}
+                step={10}
+                valueText={`${Math.round(volume * 100)}%`}
+                onChange={(percent) => playback.setVolume(percent / 100)}
+                style={styles.volume}
+              />
+            </>
+          )}
+        </View>
+        <View style={styles.row}>
+          {roomy && fullScreen && (
+            <IconButton color="onDark" icon="create-outline" label={text.addNote} onPress={props.onNote} />
+          )}
+          <Touchable aria-label={text.subtitles} onPress={() => onSheet('subtitles')} style={styles.button}>
+            <Icon name="logo-closed-captioning" size={22} color={subtitleLabel ? 'primaryLight' : 'onDark'} />
+            {roomy && !!subtitleLabel && (
+              <Text variant="label" color="onDark" numberOfLines={1} style={styles.language}>
+                {subtitleLabel}
+              </Text>
+            )}
+          </Touchable>
+          <Touchable
+            aria-label={`${text.speed} ${text.speedValue(speed)}`}
+            onPress={() => onSheet('speed')}
+            style={styles.button}
+          >
+            <Text variant="label" color="onDark" maxFontSizeMultiplier={1.2}>
+              {text.speedValue(speed)}
+            </Text>
+          </Touchable>
+          {hasPicture && (
+            <IconButton
+              color="onDark"
+              icon="options-outline"
+              label={text.quality}
+              onPress={() => onSheet('quality')}
+            />
+          )}
+          <IconButton
+            color="onDark"
+            icon={fullScreen ? 'contract' : 'expand'}
+            label={fullScreen ? text.exitFullScreen : text.fullScreen}
+            onPress={props.onFullScreen}
+          />
+        </View>
       </View>
     </>
   );
@@ -158,7 +167,14 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrubber: { flexDirection: 'row', alignItems: 'center', gap: space.ms, paddingHorizontal: space.ms },
   time: { fontVariant: ['tabular-nums'] },
-  row: { flexDirection: 'row', alignItems: 'center', marginTop: -space.sm, paddingHorizontal: space.xs },
+  rows: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginTop: -space.sm,
+    paddingHorizontal: space.xs,
+  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', maxWidth: '100%' },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

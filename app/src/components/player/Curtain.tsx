@@ -4,7 +4,7 @@ import { commonText } from '../../constants/common';
 import { playerText as text } from '../../constants/player';
 import type { Playback } from '../../lib/playback';
 import { colors, radius, space } from '../../lib/tokens';
-import { Button, Icon, IconButton, Inline, Text } from '../ui';
+import { Button, Icon, IconButton, Inline, Text, useRoom } from '../ui';
 
 interface Props {
   playback: Playback;
@@ -32,6 +32,7 @@ const say = (words: string): ReactElement => (
 /** What lies over the picture while it does not move: why not, and what to do about it. */
 export function Curtain({ playback, hasPicture, nextTitle, onNext, onSaver }: Props): ReactElement | null {
   const { trouble, ended, playing, started, setPlaying } = playback;
+  const { narrow } = useRoom();
   const spinner = <ActivityIndicator aria-label={text.loading} size="large" color={colors.onDark} />;
 
   if (trouble === 'failed')
@@ -67,7 +68,7 @@ export function Curtain({ playback, hasPicture, nextTitle, onNext, onSaver }: Pr
     return (
       <Panel>
         {!!nextTitle && (
-          <View>
+          <View style={styles.next}>
             <Text variant="caption" color="primaryLight" center>
               {text.upNext}
             </Text>
@@ -76,7 +77,7 @@ export function Curtain({ playback, hasPicture, nextTitle, onNext, onSaver }: Pr
             </Text>
           </View>
         )}
-        <Inline wrap>
+        <Inline wrap style={styles.buttons}>
           <Button
             compact
             kind="secondary"
@@ -91,7 +92,7 @@ export function Curtain({ playback, hasPicture, nextTitle, onNext, onSaver }: Pr
   if (playing || started)
     return hasPicture ? null : (
       <View style={[styles.cover, styles.sound]}>
-        <Icon name="headset-outline" size={40} color="primaryLight" />
+        {!narrow && <Icon name="headset-outline" size={40} color="primaryLight" />}
         {say(text.soundOnly)}
       </View>
     );
@@ -119,6 +120,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   sound: { paddingBottom: space.xxl, pointerEvents: 'none' },
+  next: { alignSelf: 'stretch' },
+  buttons: { justifyContent: 'center' },
   dim: { backgroundColor: colors.videoBar },
   disc: {
     width: 64,

@@ -1,6 +1,6 @@
 import type { VideoDetail } from '@vlm/contract/videos';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { playerText as text } from '../../constants/player';
 import { formatBytes } from '../../lib/format';
 import { fixedQuality, speeds } from '../../lib/playback';
@@ -40,8 +40,8 @@ export function PlayerSheets({ open, video, chosen, onChoose, onClose }: Props):
   const quality = !fixed ? 'auto' : fixed === video.qualities[0] ? 'saver' : String(fixed.height);
   return (
     <>
-      <Sheet visible={open === 'speed'} title={text.speed} onClose={onClose}>
-        <ScrollView contentContainerStyle={styles.body}>
+      <Sheet scroll visible={open === 'speed'} title={text.speed} onClose={onClose}>
+        <View style={styles.body}>
           <ChoiceGroup
             chips
             hideLabel
@@ -50,10 +50,10 @@ export function PlayerSheets({ open, video, chosen, onChoose, onClose }: Props):
             value={String(chosen.speed)}
             onChange={(speed) => choose({ speed: Number(speed) })}
           />
-        </ScrollView>
+        </View>
       </Sheet>
-      <Sheet visible={open === 'quality'} title={text.quality} onClose={onClose}>
-        <ScrollView contentContainerStyle={styles.body}>
+      <Sheet scroll visible={open === 'quality'} title={text.quality} onClose={onClose}>
+        <View style={styles.body}>
           <ChoiceGroup
             hideLabel
             label={text.quality}
@@ -63,7 +63,7 @@ export function PlayerSheets({ open, video, chosen, onChoose, onClose }: Props):
               choose({ quality: value === 'auto' || value === 'saver' ? value : Number(value) })
             }
           />
-        </ScrollView>
+        </View>
       </Sheet>
       <Dialog visible={open === 'shortcuts'} title={text.shortcuts} onClose={onClose}>
         <Stack gap="sm">

@@ -7,8 +7,8 @@ import { serverUrl } from '../../lib/server';
 import { languageName, type Subtitles } from '../../lib/subtitles';
 import { colors, radius, shadows, sizes, space } from '../../lib/tokens';
 import { SubtitleOverlay, TranslationStatus } from '../subtitles';
-import { Text } from '../ui';
-import { Controls, controlsHeight, type ControlsProps } from './Controls';
+import { Text, useRoom } from '../ui';
+import { Controls, type ControlsProps } from './Controls';
 import { Curtain } from './Curtain';
 import { VideoSurface } from './VideoSurface';
 
@@ -61,10 +61,14 @@ export function Stage({ video, subtitles, folded, onSaver, ...controls }: Props)
   const { playing, started, clock } = playback;
   const insets = useSafeAreaInsets();
   const [dragging, setDragging] = useState(false);
+  const [barHeight, setBarHeight] = useState(0);
+  const { narrow } = useRoom();
   const screenReader = useScreenReader();
   const [idle, setIdle] = useIdle(fullScreen && playing && !dragging && !screenReader);
   const mouse = useRef(false);
   const hasPicture = video.qualities.length > 0;
+  // In large type, the curtain's words do not fit on the picture.
+  const needsHeight = narrow && (playback.ended || (playback.trouble ?? 'loading') !== 'loading');
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
 
   function onPointer({ nativeEvent }: PointerEvent): void {
@@ -85,7 +89,11 @@ export function Stage({ video, subtitles, folded, onSaver, ...controls }: Props)
       onPointerDown={onPointer}
       style={fullScreen ? styles.full : styles.card}
     >
-      <View style={fullScreen ? styles.fill : [styles.picture, folded && styles.folded]}>
+      <View
+        style={
+          fullScreen ? styles.fill : [styles.picture, needsHeight && styles.upright, folded && styles.folded]
+        }
+      >
         <VideoSurface {...playback.surface} />
         {!started && !!video.posterUrl && (
           <Image
@@ -104,7 +112,7 @@ export function Stage({ video, subtitles, folded, onSaver, ...controls }: Props)
         <SubtitleOverlay
           subtitles={subtitles}
           clock={clock}
-          bottom={fullScreen && !idle ? controlsHeight + insets.bottom + space.sm : 0}
+          bottom={fullScreen && !idle ? barHeight + space.sm : 0}
         />
         <Curtain {...{ playback, hasPicture, onNext, onSaver }} nextTitle={video.next?.title} />
       </View>
@@ -126,6 +134,7 @@ export function Stage({ video, subtitles, folded, onSaver, ...controls }: Props)
       )}
       <View
         testID="controls"
+        onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
         // The first touch on faded controls only brings them back.
         onStartShouldSetResponderCapture={() => {
           if (fullScreen) setIdle(false);
@@ -158,6 +167,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.card,
   },
   picture: { width: '100%', aspectRatio: 16 / 9, overflow: 'hidden', backgroundColor: colors.video },
+  upright: { aspectRatio: 0.75 },
   folded: { aspectRatio: 1000 },
   cover: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.video },
   noCursor: Platform.OS === 'web' ? ({ cursor: 'none' } as object) : {},

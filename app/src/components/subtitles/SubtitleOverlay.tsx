@@ -36,7 +36,8 @@ export function SubtitleOverlay({ subtitles, clock, bottom = 0 }: Props): ReactE
   const [height, setHeight] = useState(0);
   const lines = useShown(visible ? subtitles.lines : undefined, clock);
   const originals = useShown(visible ? subtitles.originals : undefined, clock);
-  const size = Math.max(14, height / 22) * subtitleScales[choices.size];
+  // A browser's zoom leaves a picture so small that 14 px would cover it.
+  const size = Math.max(height > 0 && height < 120 ? 10 : 14, height / 22) * subtitleScales[choices.size];
 
   const draw = (line: Line, scale: number): ReactElement => (
     <CueText

@@ -2,7 +2,7 @@ import { describeLanguage } from '@vlm/contract/languages';
 import type { Track } from '@vlm/contract/subtitles';
 import type { Language } from '@vlm/contract/translations';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { subtitleText as text } from '../../constants/subtitles';
 import { type SubtitleChoices, type Subtitles, trackFor } from '../../lib/subtitles';
 import { space } from '../../lib/tokens';
@@ -29,8 +29,8 @@ function optionOf(lang: string, note?: string): Option {
   const { name, nativeName } = describeLanguage(lang);
   return {
     value: lang,
-    // The mark keeps a right-to-left name in line with the rest.
     label: name,
+    // The mark keeps a right-to-left name in line with the rest.
     hint: [nativeName !== name && `\u200e${nativeName}`, note].filter(Boolean).join(' · '),
   };
 }
@@ -93,8 +93,8 @@ export function SubtitlePicker({ subtitles, visible, onClose }: Props): ReactEle
 
   return (
     <>
-      <Sheet visible={visible} title={text.title} onClose={onClose} onClosed={openList}>
-        <ScrollView contentContainerStyle={styles.body}>
+      <Sheet scroll visible={visible} title={text.title} onClose={onClose} onClosed={openList}>
+        <View style={styles.body}>
           {available ? (
             <>
               <ChoiceGroup
@@ -121,7 +121,7 @@ export function SubtitlePicker({ subtitles, visible, onClose }: Props): ReactEle
           ) : (
             <Text color="muted">{text.noneHint}</Text>
           )}
-        </ScrollView>
+        </View>
       </Sheet>
       {targets && (
         <PickerSheet

@@ -5,7 +5,7 @@ import { subtitleText as text } from '../../constants/subtitles';
 import type { PlaybackClock } from '../../lib/playbackClock';
 import { languageName, type Subtitles } from '../../lib/subtitles';
 import { type Line, pairUp } from '../../lib/timeline';
-import { space } from '../../lib/tokens';
+import { colors, space } from '../../lib/tokens';
 import { type Finds, findInLines } from '../../lib/transcriptSearch';
 import { Badge, EmptyState, IconButton, Inline, QueryStatus, SearchBox, Stack, Text } from '../ui';
 import { TranscriptList } from './TranscriptList';
@@ -60,14 +60,14 @@ function Searchable({ subtitles, lines, clock, onSeek }: Props & { lines: Line[]
   return (
     <View style={styles.fill}>
       <Stack gap="sm" style={styles.head}>
-        <Inline gap="xs">
+        <Inline wrap gap="xs">
           <SearchBox
             label={text.searchTranscript}
             value={typed}
             onChangeText={setTyped}
             onSubmitEditing={() => step(1)}
             blurOnSubmit={false}
-            containerStyle={styles.fill}
+            containerStyle={styles.search}
           />
           {!!needle && (
             <Text variant="small" color="subtle" role="status" style={styles.count}>
@@ -113,7 +113,8 @@ export function Transcript({ subtitles, ...rest }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  head: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  head: { padding: space.sm, paddingTop: space.xs, borderBottomWidth: 1, borderColor: colors.border },
+  search: { flexGrow: 1, flexBasis: 130 },
   count: { paddingStart: space.xs },
-  steps: { flexDirection: 'row', marginEnd: -space.sm },
+  steps: { flexDirection: 'row', marginEnd: -space.xs },
 });

@@ -188,6 +188,7 @@ export function TranscriptList(props: Props): ReactElement {
           onScrollBeginDrag={leave}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+          nestedScrollEnabled
           keyExtractor={keyOf}
           CellRendererComponent={OrderedCell}
           contentContainerStyle={styles.content}
@@ -212,11 +213,12 @@ const keyOf = ({ index }: Line): string => String(index);
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   // The last line can scroll clear of the button.
-  content: { paddingHorizontal: space.sm, paddingBottom: 72 },
+  content: { padding: space.sm, paddingBottom: 72 },
   back: {
     position: 'absolute',
     bottom: space.ms,
     alignSelf: 'center',
+    maxWidth: '96%',
     borderRadius: radius.pill,
     boxShadow: shadows.floating,
   },

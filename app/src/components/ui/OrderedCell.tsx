@@ -3,7 +3,12 @@ import { Platform, View, type ViewProps } from 'react-native';
 
 const places = new WeakMap<Element, number>();
 
-function WebCell({ index, ref, ...rest }: ViewProps & { index: number; ref?: Ref<View> }): ReactElement {
+function WebCell({
+  index,
+  ref,
+  onLayout,
+  ...rest
+}: ViewProps & { index: number; ref?: Ref<View> }): ReactElement {
   const view = useRef<View>(null);
   useImperativeHandle(ref, () => view.current!, []);
   useLayoutEffect(() => {
@@ -13,7 +18,10 @@ function WebCell({ index, ref, ...rest }: ViewProps & { index: number; ref?: Ref
     const next = Array.from(parent.children).find((other) => (places.get(other) ?? -1) > index) ?? null;
     if (cell.nextElementSibling !== next) parent.insertBefore(cell, next);
   }, [index]);
-  return <View ref={view} {...rest} />;
+  // A size is reported a moment late. If the list has shrunk since, FlashList throws on the row's old index.
+  const report = useRef(onLayout);
+  useLayoutEffect(() => void (report.current = onLayout));
+  return <View ref={view} onLayout={(event) => view.current && report.current?.(event)} {...rest} />;
 }
 
 /**

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { videoText as text } from '../../constants/player';
 import { formatClock } from '../../lib/format';
 import { colors, radius, sizes, space } from '../../lib/tokens';
-import { Icon, Text, Touchable } from '../ui';
+import { Icon, Text, Touchable, useRoom } from '../ui';
 
 /** The video that the viewer left unfinished. */
 export function ContinueCard({ video, onPress }: { video: Video; onPress(): void }): ReactElement {
   const { title, durationSec, watched } = video;
+  const { narrow } = useRoom();
   return (
     <Touchable aria-label={text.continueWith(title)} onPress={onPress} style={styles.card}>
       <View style={styles.words}>
@@ -19,9 +20,11 @@ export function ContinueCard({ video, onPress }: { video: Video; onPress(): void
           {title}
         </Text>
       </View>
-      <View style={styles.disc}>
-        <Icon name="play" size={22} color="primaryDeep" />
-      </View>
+      {!narrow && (
+        <View style={styles.disc}>
+          <Icon name="play" size={22} color="primaryDeep" />
+        </View>
+      )}
     </Touchable>
   );
 }

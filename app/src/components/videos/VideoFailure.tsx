@@ -15,6 +15,5 @@ export function VideoFailure({ video, onRetry }: { video: Video; onRetry(): void
       onPress={onRetry}
     />
   );
-  const title = video.errorSource === 'subtitles' ? text.subtitlesFailed : undefined;
-  return <Notice tone="danger" title={title} text={video.error ?? text.failed} action={retry} />;
+  return <Notice tone="danger" text={video.error ?? text.failed} action={retry} />;
 }

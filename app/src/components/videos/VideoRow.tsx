@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { videoText as text } from '../../constants/player';
 import { formatClock, formatDate } from '../../lib/format';
 import { colors, radius, space } from '../../lib/tokens';
-import { Badge, Inline, Notice, ProgressBar, Text, Touchable } from '../ui';
+import { Badge, Inline, Notice, ProgressBar, Text, Touchable, useRoom } from '../ui';
 import { Poster } from './Poster';
 import { VideoFailure } from './VideoFailure';
 
@@ -60,16 +60,18 @@ export function VideoRow({ video, menu, onOpen, onRetry }: Props): ReactElement 
   const { title, state, error } = video;
   const ready = state === 'ready';
   const Main = ready ? Touchable : View;
+  const { narrow } = useRoom();
   const wide = useWindowDimensions().width > 600;
   return (
     <View style={styles.card}>
       <View style={styles.row}>
         <Main {...(ready && { onPress: onOpen, 'aria-label': describe(video) })} style={styles.main}>
-          <Poster video={video} width={wide ? 160 : 112} />
+          {!narrow && <Poster video={video} width={wide ? 160 : 112} />}
           <View style={styles.words}>
-            <Text variant="strong" numberOfLines={2}>
+            <Text variant="strong" numberOfLines={narrow ? 5 : 3}>
               {title}
             </Text>
+            {narrow && ready && <Text variant="label">{formatClock(video.durationSec)}</Text>}
             <Facts video={video} />
           </View>
         </Main>

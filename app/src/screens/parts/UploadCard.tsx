@@ -1,10 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Card, IconButton, IconDisc, Inline, Notice, ProgressBar, Text } from '../../components/ui';
+import {
+  Button,
+  Card,
+  IconButton,
+  IconDisc,
+  Inline,
+  Notice,
+  ProgressBar,
+  Text,
+  useRoom,
+} from '../../components/ui';
 import { commonText } from '../../constants/common';
 import { uploadText as text } from '../../constants/uploads';
-import { messageOf } from '../../lib/errors';
-import { confirm, showSnack } from '../../lib/feedback';
+import { confirm, showError } from '../../lib/feedback';
 import {
   cancelUpload,
   forgetUploads,
@@ -23,15 +32,16 @@ interface Props {
 async function close({ id, file, state, sentBytes }: UploadTask): Promise<void> {
   if (state === 'sent') return forgetUploads((task) => task.id === id);
   if (sentBytes > 0 && !(await confirm(text.confirmCancel(file.name)))) return;
-  await cancelUpload(id).catch((error: unknown) => showSnack(messageOf(error)));
+  await cancelUpload(id).catch(showError);
 }
 
 export function UploadCard({ task, onChooseAgain, children }: Props): ReactElement {
   const { file, kind, state, sentBytes, bytesPerSec, error } = task;
+  const { narrow } = useRoom();
   return (
     <Card>
       <Inline gap="ms">
-        <IconDisc name={kind === 'video' ? 'videocam-outline' : 'document-outline'} />
+        {!narrow && <IconDisc name={kind === 'video' ? 'videocam-outline' : 'document-outline'} />}
         <Text variant="strong" numberOfLines={2} style={styles.name}>
           {file.name}
         </Text>

@@ -4,7 +4,7 @@ import type { Course } from '@vlm/contract/courses';
 import type { VideoDetail } from '@vlm/contract/videos';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { controlsHeight, type PlayerSheet } from '../../components/player/Controls';
 import { PlayerSheets } from '../../components/player/PlayerSheets';
 import { Stage } from '../../components/player/Stage';
@@ -12,7 +12,7 @@ import { SubtitlePicker, Transcript } from '../../components/subtitles';
 import { Button, Inline } from '../../components/ui';
 import { playerText as text } from '../../constants/player';
 import { usePlayback } from '../../hooks/playback';
-import { type FullScreen, useKeyboardOpen, useShortcuts } from '../../hooks/playerFrame';
+import { type FullScreen, useKeyboardOpen, usePlayerLayout, useShortcuts } from '../../hooks/playerFrame';
 import { usePreferences } from '../../hooks/preferences';
 import { useSubtitles } from '../../hooks/subtitles';
 import { speeds } from '../../lib/playback';
@@ -28,18 +28,6 @@ interface Props {
   fullScreen: FullScreen;
 }
 
-/** The transcript goes beside the picture in a wide window. The picture takes what the window's height allows. */
-function useLayout(): { beside: boolean; short: boolean; stageWidth: number } {
-  const { width, height } = useWindowDimensions();
-  const beside = width > height && width >= 640;
-  const short = height < 500;
-  const around = sizes.header + controlsHeight + 2 * space.md + (short ? 0 : sizes.touch + space.ms);
-  const inner = Math.min(width, sizes.wide + 2 * space.md) - 2 * space.md;
-  const byHeight = ((beside ? height - around : height * 0.4) * 16) / 9;
-  const byWidth = beside ? inner - space.md - Math.min(380, inner * 0.4) : inner;
-  return { beside, short, stageWidth: Math.min(byWidth, Math.max(340, byHeight)) };
-}
-
 /** A ready video with its controls and transcript. */
 export function Watching({ video, query, course, atMs, fullScreen }: Props): ReactElement {
   const navigation = useNavigation<ScreenProps<'Player'>['navigation']>();
@@ -48,10 +36,11 @@ export function Watching({ video, query, course, atMs, fullScreen }: Props): Rea
   const subtitles = useSubtitles(video, course, clock);
   const chosen = usePreferences();
   const [sheet, setSheet] = useState<PlayerSheet>();
-  const { beside, short, stageWidth } = useLayout();
-  const windowWidth = useWindowDimensions().width;
+  const { beside, short, cramped, stageWidth } = usePlayerLayout(controlsHeight);
+  const window = useWindowDimensions();
   const typing = useKeyboardOpen() && !beside;
   const full = fullScreen.on;
+  const scrolls = cramped && !full && !typing;
 
   // The time is used once, so that a reload resumes and does not return to the search hit.
   useEffect(() => {
@@ -92,9 +81,9 @@ export function Watching({ video, query, course, atMs, fullScreen }: Props): Rea
     '?': () => setSheet('shortcuts'),
   });
 
-  const roomy = (full ? windowWidth : stageWidth) >= 640;
+  const roomy = (full ? window.width : stageWidth) >= 640;
   const actions = (
-    <Inline style={styles.actions}>
+    <Inline wrap style={styles.actions}>
       <Button
         compact
         kind="secondary"
@@ -106,7 +95,6 @@ export function Watching({ video, query, course, atMs, fullScreen }: Props): Rea
       {roomy && Platform.OS === 'web' && (
         <Button compact kind="text" label={text.shortcuts} onPress={() => setSheet('shortcuts')} />
       )}
-      <View style={styles.fill} />
       {next && playNext && (
         <Button
           compact
@@ -115,6 +103,7 @@ export function Watching({ video, query, course, atMs, fullScreen }: Props): Rea
           label={text.nextShort}
           accessibilityLabel={text.nextIs(next.title)}
           onPress={playNext}
+          style={styles.last}
         />
       )}
     </Inline>
@@ -122,7 +111,15 @@ export function Watching({ video, query, course, atMs, fullScreen }: Props): Rea
 
   // The stage keeps its place in the tree in every layout, or playback would start again.
   return (
-    <View style={full ? styles.fill : [styles.page, beside && styles.beside]}>
+    <ScrollView
+      scrollEnabled={scrolls}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        !scrolls && styles.fill,
+        !full && styles.page,
+        !full && beside && styles.beside,
+      ]}
+    >
       <View style={full ? styles.fill : [styles.main, { width: stageWidth }, !beside && styles.centred]}>
         {full && <StatusBar hidden />}
         <Stage
@@ -138,7 +135,7 @@ export function Watching({ video, query, course, atMs, fullScreen }: Props): Rea
         {!full && !typing && !(beside && short) && actions}
       </View>
       {!full && (
-        <View style={styles.side}>
+        <View style={[styles.side, scrolls ? { height: window.height * 0.7 } : styles.fill]}>
           {beside && short && actions}
           <View style={styles.transcript}>
             <Transcript subtitles={subtitles} clock={clock} onSeek={seek} />
@@ -153,15 +150,15 @@ export function Watching({ video, query, course, atMs, fullScreen }: Props): Rea
         onChoose={preferences.update}
         onClose={closeSheet}
       />
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  last: { marginStart: 'auto' },
   page: {
-    flex: 1,
     alignSelf: 'center',
     gap: space.ms,
     width: '100%',
@@ -172,7 +169,7 @@ const styles = StyleSheet.create({
   main: { gap: space.ms },
   centred: { alignSelf: 'center' },
   actions: { gap: space.xs },
-  side: { flex: 1, gap: space.sm },
+  side: { gap: space.sm },
   transcript: {
     flex: 1,
     overflow: 'hidden',
