@@ -1,10 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { videoRoutes } from '@vlm/contract/videos';
 import { lockAsync } from 'expo-screen-orientation';
+import { userKey } from '../src/lib/userData';
 import { PlayerScreen } from '../src/screens/PlayerScreen';
 import { VideosScreen } from '../src/screens/VideosScreen';
 import { Audio, nativeVideo } from './support/av';
-import { aCourse, renderScreen, server } from './support/render';
+import { aCourse, refusal, renderScreen, server } from './support/render';
 
 const course = aCourse();
 const video = {
@@ -75,6 +77,45 @@ test('after a fault it takes a new link and keeps the position', async () => {
   await waitFor(() => expect(nativeVideo.props.source.uri).toContain('/second/'));
   await report({ positionMillis: 0 });
   expectSeek(90_000);
+});
+
+test('a saved copy never starts playback, so a failed request cannot overwrite the place', async () => {
+  server.on(videoRoutes.get, { ...video, watched: null });
+  server.on(videoRoutes.saveProgress);
+  const first = await renderScreen(PlayerScreen, { params: { videoId: video.id }, course });
+  await screen.findByRole('button', { name: 'Pause' });
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem(userKey(first.user.id, 'cache'))).toMatch(/playbackUrl/),
+  );
+  const cache = await AsyncStorage.getItem(userKey(first.user.id, 'cache'));
+  first.unmount();
+
+  await AsyncStorage.setItem(userKey(first.user.id, 'cache'), cache);
+  nativeVideo.props = undefined;
+  server.on(videoRoutes.get, refusal(429, 'Too many requests.'));
+  await renderScreen(PlayerScreen, { params: { videoId: video.id }, course, user: first.user });
+  await screen.findByText('This video could not be played.');
+  expect(nativeVideo.props).toBeUndefined();
+
+  server.on(videoRoutes.get, video);
+  press('Retry');
+  await waitFor(() => expect(nativeVideo.props).toBeDefined());
+  await report({ positionMillis: 0 });
+  expectSeek(65_000);
+  expect(server.calls(videoRoutes.saveProgress)).toEqual([]);
+});
+
+test('a place that could not be saved is sent after a restart', async () => {
+  const { unmount, user } = await watch();
+  server.on(videoRoutes.saveProgress, refusal(503, 'Away.'));
+  await act(async () => press('Forward 10 seconds'));
+  await act(async () => unmount());
+
+  let saved;
+  server.on(videoRoutes.saveProgress, ({ body }) => void (saved = body));
+  server.on(videoRoutes.list, { items: [] });
+  await renderScreen(VideosScreen, { params: { courseId: course.id }, course, user });
+  await waitFor(() => expect(saved).toEqual({ positionSec: 75 }));
 });
 
 test('full screen is our own view, locked to landscape', async () => {

@@ -120,6 +120,15 @@ test('the list starts with the device’s, recent and translated languages, mark
   expect(listed()).toEqual(['Spanish']);
 });
 
+test('the device’s language is one tap away, and no translation starts before that tap', async () => {
+  await watch({ en });
+  await press('Subtitles');
+  await screen.findByRole('radio', { name: 'German' });
+  expect(requests()).toEqual([]);
+  await press('German', 'radio');
+  await waitFor(() => expect(requests()).toMatchObject([{ targetLang: 'de' }]));
+});
+
 test('the choice carries to the next video after a restart, unless its course has translation off', async () => {
   finished = es;
   const first = await watch({ en });
