@@ -75,8 +75,10 @@ const trigramsOnSqlite = [
   'insert into "userTrigrams" select id, "sortName", email from users',
   `create trigger "userAdded" after insert on users begin
     insert into "userTrigrams" values (new.id, new."sortName", new.email); end`,
+  // The old address finds the row, as its id is in no index.
   `create trigger "userRenamed" after update of "sortName", email on users begin
-    update "userTrigrams" set "sortName" = new."sortName", email = new.email where id = old.id; end`,
+    update "userTrigrams" set "sortName" = new."sortName", email = new.email
+    where "userTrigrams" match '"' || old.email || '"' and id = old.id; end`,
   // A word too short for a trigram is looked for in this index alone.
   'drop index "usersByName"',
   'create index "usersByName" on users ("institutionId", "sortName", id, email)',
