@@ -14,6 +14,8 @@
       body {
         overflow: hidden;
         background: #f8fafc;
+        /* Each weight of Inter is a family of its own, which must not be thickened again. */
+        font-synthesis: style;
       }
       #root {
         display: flex;

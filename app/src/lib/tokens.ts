@@ -59,7 +59,7 @@ export const shadows = {
 
 const family = (name: string): string => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
 
-/** Each weight is a family of its own, so set `fontFamily` and never `fontWeight`. */
+/** Each weight is a family of its own, so set `fontFamily`, and `fontWeight` only through `weight`. */
 export const fonts = {
   regular: family('Inter_400Regular'),
   medium: family('Inter_500Medium'),
@@ -67,13 +67,18 @@ export const fonts = {
   bold: family('Inter_700Bold'),
 };
 
+/** For letters that Inter lacks, which a browser draws in the device's font. A phone would thicken Inter itself. */
+export const weight = (fontWeight: '500' | '600' | '700'): TextStyle => ({
+  fontWeight: Platform.OS === 'web' ? fontWeight : 'normal',
+});
+
 export const typography = {
-  display: { fontFamily: fonts.bold, fontSize: 30, lineHeight: 36 },
-  heading: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 32 },
-  title: { fontFamily: fonts.semibold, fontSize: 18, lineHeight: 24 },
-  strong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
+  display: { fontFamily: fonts.bold, ...weight('700'), fontSize: 30, lineHeight: 36 },
+  heading: { fontFamily: fonts.bold, ...weight('700'), fontSize: 24, lineHeight: 32 },
+  title: { fontFamily: fonts.semibold, ...weight('600'), fontSize: 18, lineHeight: 24 },
+  strong: { fontFamily: fonts.semibold, ...weight('600'), fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 24 },
-  label: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: fonts.medium, ...weight('500'), fontSize: 14, lineHeight: 20 },
   small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
-  caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
+  caption: { fontFamily: fonts.medium, ...weight('500'), fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;

@@ -8,7 +8,7 @@ import Rendered, {
   type RenderRules,
 } from 'react-native-markdown-display';
 import { showError } from '../../lib/feedback';
-import { colors, fonts, radius, space, typography } from '../../lib/tokens';
+import { colors, fonts, radius, space, typography, weight } from '../../lib/tokens';
 import { List, Text } from '../ui';
 import { piecesOf } from './markdownPieces';
 
@@ -74,7 +74,7 @@ const look = {
   ...Object.fromEntries(
     levels.map((level) => [`heading${level}`, level <= 2 ? typography.title : typography.strong]),
   ),
-  strong: { fontFamily: fonts.bold, fontWeight: 'normal' },
+  strong: { fontFamily: fonts.bold, ...weight('700') },
   link: { color: colors.primaryDeep },
   hr: { backgroundColor: colors.border },
   blockquote: { marginLeft: 0, padding: space.sm, borderColor: colors.border, backgroundColor: colors.page },
@@ -83,7 +83,7 @@ const look = {
   fence: code,
   table: { borderColor: colors.border },
   tr: { borderColor: colors.border },
-  th: { fontFamily: fonts.semibold },
+  th: { fontFamily: fonts.semibold, ...weight('600') },
 } as const;
 
 // The library also takes a parsed tree in place of text, which its types leave out.
