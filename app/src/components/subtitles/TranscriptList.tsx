@@ -99,7 +99,7 @@ interface Props {
 }
 
 /** Every line. It keeps the current one in view until the user scrolls or searches, then offers the way back. */
-export function TranscriptList(props: Props): ReactElement {
+export const TranscriptList = memo(function TranscriptList(props: Props): ReactElement {
   const { lines, originals, finds, originalFinds, found, clock, onSeek } = props;
   const list = useRef<FlashListRef<Line>>(null);
   const area = useRef<View>(null);
@@ -152,12 +152,13 @@ export function TranscriptList(props: Props): ReactElement {
       place.current.row = list.current?.getFirstVisibleIndex() ?? 0;
   }
 
-  const seek = useRef(onSeek);
-  useEffect(() => void (seek.current = onSeek));
-  const onPress = useCallback((line: Line) => {
-    seek.current(line.startMs);
-    setHeld('playhead');
-  }, []);
+  const onPress = useCallback(
+    (line: Line) => {
+      onSeek(line.startMs);
+      setHeld('playhead');
+    },
+    [onSeek],
+  );
 
   const renderItem = useCallback(
     ({ item: line }: { item: Line }) => (
@@ -205,7 +206,7 @@ export function TranscriptList(props: Props): ReactElement {
       )}
     </View>
   );
-}
+});
 
 /** With keys, the list holds its place when rows above it change height, as they do when a translation arrives. */
 const keyOf = ({ index }: Line): string => String(index);
