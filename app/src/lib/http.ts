@@ -9,8 +9,6 @@ import { createSignal } from './listeners';
 import { serverUrl } from './server';
 import { loadSession, saveSession, sessionStore } from './session';
 
-export { serverUrl };
-
 interface CallOptions {
   signal?: AbortSignal;
   /** 30 s unless given, or 5 minutes for a body of bytes. */

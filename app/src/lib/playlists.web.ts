@@ -1,6 +1,7 @@
 import { videoRoutes } from '@vlm/contract/videos';
 import type { default as Hls, HlsConfig, Loader, LoaderContext } from 'hls.js';
-import { call, serverUrl } from './http';
+import { call } from './http';
+import { serverUrl } from './server';
 
 /** The playlists of the video that was opened last, by address. Each serves once. */
 let ahead = Promise.resolve(new Map<string, string>());
