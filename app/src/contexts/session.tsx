@@ -14,6 +14,7 @@ import { keyOf } from '../lib/queries';
 import { loadSession, sessionStore } from '../lib/session';
 import { watchTokens } from '../lib/tokenStore';
 import { startUserServices, stopUserServices } from '../lib/userData';
+import '../services/userServices';
 import { resumeSession } from '../services/session';
 
 export type SignedInUser = User & { institutionName?: string };

@@ -19,7 +19,7 @@ export interface UserService {
 
 const services = new Set<UserService>();
 
-/** Call once, at the top level of the service's module. */
+/** Call once, at the top level of the service's module, and import that module in `services/userServices.ts`. */
 export const registerUserService = (service: UserService): void => void services.add(service);
 
 export async function startUserServices(userId: string): Promise<void> {
