@@ -1,6 +1,5 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
-import fastifyHelmet from '@fastify/helmet';
 import fastifySwagger from '@fastify/swagger';
 import Fastify, {
   type FastifyBaseLogger,
@@ -9,6 +8,7 @@ import Fastify, {
   type RouteOptions,
 } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import manifest from '../../package.json' with { type: 'json' };
 import type { Context } from './context';
 import { notFound } from './errors';
@@ -20,7 +20,7 @@ import { serveSocket } from './http/socket';
 import { serveWebApp } from './http/web';
 
 /** Helmet's own defaults would break installs on plain HTTP, and media played from the development server. */
-const securityHeaders = {
+const setSecurityHeaders = helmet({
   strictTransportSecurity: false,
   crossOriginResourcePolicy: { policy: 'cross-origin' },
   contentSecurityPolicy: {
@@ -36,7 +36,7 @@ const securityHeaders = {
       frameAncestors: ["'self'"],
     },
   },
-} as const;
+});
 
 /** Builds the HTTP server without listening. `onRoute` sees every route of the API. */
 export async function buildApp(
@@ -63,7 +63,10 @@ export async function buildApp(
     body === '' ? done(null) : parseJson(request, body, done),
   );
 
-  await app.register(fastifyHelmet, securityHeaders);
+  // Fastify's plugin would work the headers out again for every request.
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   // Requests carry a token and never a cookie, so another origin gains nothing from being allowed.
   await app.register(fastifyCors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
