@@ -8,7 +8,6 @@ import Fastify, {
   type RouteOptions,
 } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import manifest from '../../package.json' with { type: 'json' };
 import type { Context } from './context';
 import { notFound } from './errors';
@@ -16,27 +15,9 @@ import { allRoutes } from './features';
 import { requireTokens } from './http/authentication';
 import { sendError } from './http/errors';
 import { createRouter } from './http/router';
+import { sendSecurityHeaders } from './http/security';
 import { serveSocket } from './http/socket';
 import { serveWebApp } from './http/web';
-
-/** Helmet's own defaults would break installs on plain HTTP, and media played from the development server. */
-const setSecurityHeaders = helmet({
-  strictTransportSecurity: false,
-  crossOriginResourcePolicy: { policy: 'cross-origin' },
-  contentSecurityPolicy: {
-    useDefaults: false,
-    directives: {
-      defaultSrc: ["'self'"],
-      styleSrc: ["'self'", "'unsafe-inline'"],
-      imgSrc: ["'self'", 'data:', 'blob:'],
-      mediaSrc: ["'self'", 'blob:'],
-      workerSrc: ["'self'", 'blob:'],
-      objectSrc: ["'none'"],
-      baseUri: ["'none'"],
-      frameAncestors: ["'self'"],
-    },
-  },
-});
 
 /** Builds the HTTP server without listening. `onRoute` sees every route of the API. */
 export async function buildApp(
@@ -63,10 +44,7 @@ export async function buildApp(
     body === '' ? done(null) : parseJson(request, body, done),
   );
 
-  // Fastify's plugin would work the headers out again for every request.
-  app.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
+  sendSecurityHeaders(app);
   // Requests carry a token and never a cookie, so another origin gains nothing from being allowed.
   await app.register(fastifyCors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],

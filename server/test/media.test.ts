@@ -182,3 +182,16 @@ test('the first playlists come in one reply, each as its own link serves it', as
   ]);
   for (const { url, text } of items) expect(await (await fetch(server.url + url)).text()).toBe(text);
 });
+
+test('media is never sniffed for a page, and everything else carries the page policy too', async () => {
+  const { video } = await watching();
+  const headersOf = async (path) => Object.fromEntries((await fetch(server.url + path)).headers);
+  const nosniff = { 'x-content-type-options': 'nosniff' };
+  for (const path of [video.playbackUrl, video.posterUrl])
+    expect(await headersOf(path)).toMatchObject(nosniff);
+  for (const path of ['/health', '/absent', '/downloads/absent'])
+    expect(await headersOf(path)).toMatchObject({
+      ...nosniff,
+      'content-security-policy': expect.stringContaining("default-src 'self'"),
+    });
+});

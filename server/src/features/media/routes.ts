@@ -8,7 +8,7 @@ export const routes: Routes = ({ app, on, ctx }) => {
   app.route<{ Params: { token: string; name: string } }>({
     method: ['GET', 'HEAD'],
     url: mediaRoute.path,
-    config: { open: true },
+    config: { open: true, inert: true },
     compress: false,
     schema: { summary: mediaRoute.summary, security: [] },
     async handler(request, reply) {
