@@ -7,8 +7,8 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import manifest from '../package.json';
 import { expoEnv, root, run } from './programs';
-import { writeServiceWorker } from './serviceWorker';
-import { cutWebFonts } from './webFonts';
+import { writeServiceWorker } from './service-worker';
+import { cutWebFonts } from './web-fonts';
 
 const dist = join(root, 'dist');
 const web = join(dist, 'web');
@@ -64,7 +64,7 @@ async function buildWeb(): Promise<void> {
     'app/service-worker.js',
     'app/metro.config.js',
     'app/babel.config.js',
-    'scripts/webFonts.ts',
+    'scripts/web-fonts.ts',
   ];
   const hash = createHash('sha256');
   for (const path of inputs.flatMap((input) => filesIn(join(root, input))))
