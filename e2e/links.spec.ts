@@ -13,7 +13,7 @@ test('an expired link renews during a pause, and a revocation ends playback', as
   const { course, instructor, student } = room;
   const { id } = await addReadyVideo(instructor, course.id, { seconds: 900 });
   const page = await open(undefined, `videos/${id}`);
-  const firstLink = page.waitForRequest(/\/master\.m3u8$/);
+  const firstLink = page.waitForRequest(/\/media\/.+\.mp4$/);
   await signIn(page, student);
   const link = (await firstLink).url();
   await setPlaying(page, false);

@@ -2,14 +2,13 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   memo,
   type ReactElement,
-  type RefObject,
   useCallback,
   useEffect,
   useRef,
   useState,
   useSyncExternalStore,
 } from 'react';
-import { type NativeScrollEvent, type NativeSyntheticEvent, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { subtitleText as text } from '../../constants/subtitles';
 import type { Store } from '../../lib/listeners';
 import type { PlaybackClock } from '../../lib/playbackClock';
@@ -20,6 +19,7 @@ import { Button } from '../ui';
 import { OrderedCell } from '../ui/OrderedCell';
 import { CueRow } from './CueRow';
 import { CueText } from './CueText';
+import { useKeptPlace } from './place';
 import { usePlayhead } from './playhead';
 
 interface RowProps {
@@ -77,15 +77,6 @@ function bringIntoView(list: FlashListRef<Line>, index: number): void {
   void list.scrollToIndex({ index, viewPosition: 0.15, animated: Math.abs(top) < room * 1.5 });
 }
 
-/** Each pass measures more rows and so shifts the rest. This goes on until the row stays at the top. */
-async function settleAt(list: RefObject<FlashListRef<Line> | null>, index: number): Promise<void> {
-  for (let pass = 0; pass < 12 && list.current; pass++) {
-    const before = list.current.getLayout(index)?.y;
-    await list.current.scrollToIndex({ index });
-    if (pass > 0 && list.current?.getLayout(index)?.y === before) return;
-  }
-}
-
 interface Props {
   lines: Line[];
   /** The original's lines for each row, when both languages show. */
@@ -112,7 +103,11 @@ export const TranscriptList = memo(function TranscriptList(props: Props): ReactE
     useCallback((ms: number) => lineAt(lines, ms), [lines]),
   );
 
-  const leave = useCallback(() => setHeld('nothing'), []);
+  const { release, ...keeping } = useKeptPlace(list, frame.width, held === 'nothing');
+  const leave = useCallback(() => {
+    release();
+    setHeld('nothing');
+  }, [release]);
   const show = useCallback(
     (row: number) => list.current && bringIntoView(list.current, Math.max(0, row)),
     [],
@@ -135,22 +130,6 @@ export const TranscriptList = memo(function TranscriptList(props: Props): ReactE
   useEffect(() => {
     if (held === 'match' && found && loaded) show(found.row);
   }, [held, found, loaded, show, frame]);
-
-  // A new width makes the list forget its rows' heights, and with them the reader's place.
-  const place = useRef({ row: 0, width: 0, restoring: 0 });
-  useEffect(() => {
-    // A screen that another covers has no width.
-    if (frame.width === 0 || frame.width === place.current.width) return;
-    place.current.width = frame.width;
-    if (held !== 'nothing') return;
-    place.current.restoring++;
-    void settleAt(list, place.current.row).finally(() => place.current.restoring--);
-  }, [frame.width, held]);
-  function notePlace({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { width, restoring } = place.current;
-    if (!restoring && Math.abs(nativeEvent.layoutMeasurement.width - width) <= 1)
-      place.current.row = list.current?.getFirstVisibleIndex() ?? 0;
-  }
 
   const onPress = useCallback(
     (line: Line) => {
@@ -185,7 +164,7 @@ export const TranscriptList = memo(function TranscriptList(props: Props): ReactE
           data={lines}
           renderItem={renderItem}
           onLoad={() => setLoaded(true)}
-          onScroll={notePlace}
+          {...keeping}
           onScrollBeginDrag={leave}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
