@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subtitleRoutes } from '@vlm/contract/subtitles';
-import { useState } from 'react';
 import { SearchBox } from '../src/components/ui';
+import { useCourseSearch } from '../src/hooks/courseSearch';
 import { preferences } from '../src/lib/preferences';
 import { SearchResults } from '../src/screens/parts/SearchResults';
 import { press } from './support/input';
@@ -16,11 +16,11 @@ const hit = (videoId, startMs, text) => ({
 const type = (text) => fireEvent.changeText(screen.getByLabelText('Search'), text);
 
 function Searching() {
-  const [typed, setTyped] = useState('');
+  const { typed, setTyped, q } = useCourseSearch();
   return (
     <>
       <SearchBox label="Search" value={typed} onChangeText={setTyped} />
-      <SearchResults courseId={course.id} typed={typed} />
+      <SearchResults courseId={course.id} typed={typed} q={q} />
     </>
   );
 }

@@ -2,7 +2,10 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type CourseTab = 'Videos' | 'Chat' | 'Board' | 'Notes' | 'Quizzes' | 'Grades' | 'Files';
-export type TabParams = Record<CourseTab, undefined>;
+export type TabParams = Record<Exclude<CourseTab, 'Videos'>, undefined> & {
+  /** `q` is the search of the course's subtitles. */
+  Videos: { q?: string } | undefined;
+};
 
 export type StackParams = {
   SignIn: undefined;

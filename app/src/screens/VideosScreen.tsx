@@ -10,6 +10,7 @@ import { commonText } from '../constants/common';
 import { videoText as text } from '../constants/player';
 import { subtitleText } from '../constants/subtitles';
 import { useCourse } from '../hooks/courses';
+import { useCourseSearch } from '../hooks/courseSearch';
 import { useVideoActions } from '../hooks/videoActions';
 import { useVideos } from '../hooks/videos';
 import { space } from '../lib/tokens';
@@ -76,7 +77,7 @@ export function VideosScreen({ courseId }: TabProps): ReactElement {
   const teaches = useCourse(courseId).data?.myRole === 'instructor';
   const { narrow } = useRoom();
   const upload = (): void => navigation.navigate('Upload', { courseId });
-  const [typed, setTyped] = useState('');
+  const { typed, setTyped, q } = useCourseSearch();
   return (
     <View style={styles.fill}>
       <Column style={styles.bar}>
@@ -102,7 +103,7 @@ export function VideosScreen({ courseId }: TabProps): ReactElement {
         )}
       </Column>
       {typed.trim() ? (
-        <SearchResults courseId={courseId} typed={typed} />
+        <SearchResults courseId={courseId} typed={typed} q={q} />
       ) : (
         <VideoList courseId={courseId} teaches={teaches} />
       )}

@@ -9,12 +9,14 @@ import { CueText } from '../../components/subtitles/CueText';
 import { EmptyState, Icon, Inline, List, Notice, Text } from '../../components/ui';
 import { subtitleText as text } from '../../constants/subtitles';
 import { useRouteQuery } from '../../hooks/api';
-import { useDebounced } from '../../hooks/forms';
+import type { CourseSearch } from '../../hooks/courseSearch';
 import { usePreferences } from '../../hooks/preferences';
 import { languageName } from '../../lib/subtitles';
 import { colors, space } from '../../lib/tokens';
 
-const TYPING_MS = 120;
+interface Props extends Pick<CourseSearch, 'typed' | 'q'> {
+  courseId: string;
+}
 
 function refusalOf(query: string): string | undefined {
   if (query.length > limits.searchMax) return text.tooLong;
@@ -22,10 +24,9 @@ function refusalOf(query: string): string | undefined {
 }
 
 /** What is said in a course's videos, in their own languages and in the one that the student reads. */
-export function SearchResults({ courseId, typed }: { courseId: string; typed: string }): ReactElement {
+export function SearchResults({ courseId, typed, q }: Props): ReactElement {
   const navigation = useNavigation();
   const { lang } = usePreferences().subtitles;
-  const q = useDebounced(typed.trim(), TYPING_MS);
   // Each text has a query of its own, so a slow reply cannot land on a newer one.
   const search = useRouteQuery(subtitleRoutes.search, {
     params: { id: courseId },
