@@ -49,6 +49,26 @@ test('acceptance 4: a search for "photosynthesis" gives one hit, which plays fro
   await expect(currentRow(page)).toContainText('03:12');
 });
 
+test('a search survives a reload and the way back from a hit, and leaves the address when cleared', async ({
+  room,
+  open,
+}) => {
+  const text = 'C++ & 50% of café?';
+  await addReadyVideo(room.instructor, room.course.id, { subtitles: vttOf([[0, 2000, text]]) });
+  const page = await open(room.student, `courses/${room.course.id}/videos`);
+  await courseSearch(page).fill(text);
+  await expect(seen(page, '1 match')).toBeVisible();
+  await page.reload();
+  await expect(courseSearch(page)).toHaveValue(text);
+
+  await page.getByRole('button', { name: /^00:00/ }).click();
+  await expect(page).toHaveURL(/app\/videos\//);
+  await page.goBack();
+  await expect(seen(page, '1 match')).toBeVisible();
+  await button(page, 'Clear search').click();
+  await expect(page).toHaveURL(/videos$/);
+});
+
 test('hits are grouped by video, and a cut list says so', async ({ room, open }) => {
   const add = (title: string, count: number) =>
     addReadyVideo(room.instructor, room.course.id, {
@@ -215,7 +235,7 @@ test('an instructor adds, downloads and removes a track, and a watching student 
     page.getByText('Download as SRT').click(),
   ]);
   expect(download.suggestedFilename()).toBe('Lecture.fr.srt');
-  expect((await readFile(await download.path(), 'utf8')).replaceAll('\r', '').trim()).toBe(french.trim());
+  expect(await readFile(await download.path(), 'utf8')).toBe(`\uFEFF${french}`);
 
   await button(page, 'Actions for English').click();
   await page.getByText('Remove', { exact: true }).click();

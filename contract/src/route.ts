@@ -16,8 +16,6 @@ export interface Route {
   bodyLimit?: number;
   /** Without one the reply is an empty 204. */
   reply?: z.ZodType;
-  /** The reply is a file's text, not JSON. */
-  textReply?: true;
 }
 
 export const defineRoutes = <const T extends Record<string, Route>>(routes: T): T => routes;

@@ -50,7 +50,6 @@ export const subtitleRoutes = defineRoutes({
     path: '/videos/:id/subtitles/:lang',
     summary: 'A track as a WebVTT or SRT file',
     query: z.object({ format: subtitleFormat.default('vtt') }),
-    textReply: true,
     reply: z.string(),
   },
   remove: {

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
+import { writeSubtitles } from '@vlm/contract/subtitle-files';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import { Refusal } from '../src/errors';
 import { readSubtitles } from '../src/features/subtitles/read';
-import { writeSubtitles } from '../src/features/subtitles/write';
 
 const fixture = (name) => readFileSync(new URL(`fixtures/subtitles/${name}`, import.meta.url));
 const textsOf = (file: string) => readSubtitles(Buffer.from(file)).map((cue) => cue.text);

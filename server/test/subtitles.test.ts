@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { courseRoutes } from '@vlm/contract/courses';
 import { limits } from '@vlm/contract/limits';
+import { writeSubtitles } from '@vlm/contract/subtitle-files';
 import { subtitleRoutes } from '@vlm/contract/subtitles';
 import { videoRoutes } from '@vlm/contract/videos';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { findTrack, readCues, saveMachineTrack } from '../src/features/subtitles/service';
-import { writeSubtitles } from '../src/features/subtitles/write';
 import { type TestServer, testServer } from './support/server';
 import { addReadyVideo } from './support/videos';
 

@@ -1,12 +1,12 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { writeSubtitles } from '@vlm/contract/subtitle-files';
 import { subtitleRoutes } from '@vlm/contract/subtitles';
 import { translationRoutes } from '@vlm/contract/translations';
 import { pino } from 'pino';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { loadRouting } from '../src/adapters/translator/routing';
-import { writeSubtitles } from '../src/features/subtitles/write';
 import { type TestHub, testHub } from './support/hub';
 import { type TestServer, testServer } from './support/server';
 import { addReadyVideo } from './support/videos';

@@ -1,4 +1,5 @@
 import { limits } from '@vlm/contract/limits';
+import { mediaTypes, writeSubtitles } from '@vlm/contract/subtitle-files';
 import { type Cue, type SubtitleFormat, subtitleRoutes, type Track } from '@vlm/contract/subtitles';
 import { type VideoDetail, videoRoutes } from '@vlm/contract/videos';
 import { useEffect, useState } from 'react';
@@ -12,8 +13,6 @@ import { type PickedFile, pickFiles } from '../lib/pickFiles';
 import { saveFile } from '../lib/saveFile';
 import { readPicked } from '../services/transfer';
 import { useRouteMutation } from './api';
-
-const mimes = { vtt: 'text/vtt', srt: 'application/x-subrip' };
 
 export interface TrackEditing {
   /** A file that is picked and not yet sent. `lang` is empty until it is known. */
@@ -85,8 +84,9 @@ export function useTrackEditing(video: VideoDetail): TrackEditing {
 
   async function download({ lang }: Track, format: SubtitleFormat): Promise<void> {
     const name = `${video.title}.${lang}.${format}`;
-    await call(subtitleRoutes.download, { params: { id, lang }, query: { format } })
-      .then((content) => saveFile({ name, mime: mimes[format], text: content }))
+    // Fetched as text, a file would lose its byte-order mark, and Android would pass a part of it for the whole.
+    await call(subtitleRoutes.cues, { params: { id }, query: { lang } })
+      .then(({ items }) => saveFile({ name, mime: mediaTypes[format], text: writeSubtitles(items, format) }))
       .catch(showError);
   }
 

@@ -41,7 +41,7 @@ function noteServerTime(header: string | null): void {
   if (Math.abs(offset - clockOffsetMs) > 1500) clockOffsetMs = offset;
 }
 
-/** On a phone, reading a reply that was cut off or aborted never settles. */
+/** On a phone, reading a reply that was cut off or aborted may never settle. */
 const unlessAborted = <T>(reading: Promise<T>, signal: AbortSignal): Promise<T> =>
   new Promise((resolve, reject) => {
     const abort = (): void => reject(new Error('Aborted'));
@@ -73,14 +73,11 @@ async function exchange(route: Route, input: AnyCall, token?: string): Promise<u
       keepalive: input.keepalive,
     });
     noteServerTime(response.headers.get('date'));
-    const readText = (): Promise<string> => unlessAborted(response.text(), controller.signal);
     if (response.status === 204) return undefined;
     if (response.status === 413 && !response.headers.get('content-type')?.includes('json'))
       throw new ApiError(413, { code: 'tooLarge', message: commonText.proxyLimit });
-    if (route.textReply && response.ok && !response.headers.get('content-type')?.includes('html'))
-      return await readText();
-    // Whatever is not our JSON comes from a proxy or a Wi-Fi portal, and counts as no answer.
-    const json: unknown = JSON.parse(await readText());
+    // Whatever is not our JSON was cut short or comes from a proxy or a Wi-Fi portal, and counts as no answer.
+    const json: unknown = JSON.parse(await unlessAborted(response.text(), controller.signal));
     if (!response.ok) throw new ApiError(response.status, errorBody.parse(json));
     return json;
   } catch (error) {

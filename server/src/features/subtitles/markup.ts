@@ -21,14 +21,3 @@ export function plainLines(raw: string, format: SubtitleFormat): string[] {
     .split(/[\r\n]/)
     .map((line) => line.replace(/^[ \t]+|(?<![ \t])[ \t]+$/g, ''));
 }
-
-export const escapeFirst = (text: string): string => `&#${text.charCodeAt(0)};${text.slice(1)}`;
-
-/** Text that `plainLines` reads back as it is. Many SRT players decode nothing, so there only what must be is escaped. */
-export function escapeText(text: string, format: SubtitleFormat): string {
-  const escaped =
-    format === 'vtt'
-      ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;')
-      : text.replace(/&(?=#?\w+;)/g, '&amp;').replace(/<(?=\/?(?:[bius]>|font[\s>]))/gi, '&lt;');
-  return escaped.replace(/\{\\/g, escapeFirst);
-}

@@ -1,9 +1,9 @@
+import { looksLikeTiming, readTiming, type Timing } from '@vlm/contract/cue-timing';
 import { limits } from '@vlm/contract/limits';
 import type { Cue, SubtitleFormat } from '@vlm/contract/subtitles';
 import { decodeText } from '../../decode';
 import { type Refusal, unusableFile } from '../../errors';
 import { plainLines } from './markup';
-import { looksLikeTiming, readTiming, type Timing } from './timing';
 
 interface Draft extends Timing {
   lines: string[];

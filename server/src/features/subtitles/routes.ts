@@ -1,7 +1,7 @@
+import { mediaTypes } from '@vlm/contract/subtitle-files';
 import { subtitleRoutes } from '@vlm/contract/subtitles';
 import type { Routes } from '../../http/router';
 import * as subtitles from './service';
-import { mediaTypes } from './write';
 
 export const routes: Routes = ({ on, ctx }) => {
   on(subtitleRoutes.put, ({ caller, params, body }) =>
@@ -12,7 +12,7 @@ export const routes: Routes = ({ on, ctx }) => {
   );
   on(subtitleRoutes.download, async ({ caller, params, query: { format }, reply }) => {
     const file = await subtitles.trackFile(ctx, caller, params.id, params.lang, format);
-    reply.type(mediaTypes[format]);
+    reply.type(`${mediaTypes[format]}; charset=utf-8`);
     return Buffer.from(file);
   });
   on(subtitleRoutes.cues, async ({ caller, params, query, reply }) => {

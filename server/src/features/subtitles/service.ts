@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { languageTag } from '@vlm/contract/common';
 import { describeLanguage } from '@vlm/contract/languages';
+import { writeSubtitles } from '@vlm/contract/subtitle-files';
 import type { Cue, SubtitleFormat, Track } from '@vlm/contract/subtitles';
 import { type Context, transact } from '../../context';
 import { holdRow } from '../../db/locks';
@@ -11,7 +12,6 @@ import { rejectSubtitles, requireVideo, setSourceLang } from '../videos/service'
 import { prepare, type Prepared } from './prepare';
 import { prepareFile } from './prepare-file';
 import * as queries from './queries';
-import { writeSubtitles } from './write';
 
 export { readText, type SearchedTrack, searchedTracks } from './queries';
 
