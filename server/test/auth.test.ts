@@ -1,3 +1,4 @@
+import { accountRoutes } from '@vlm/contract/account';
 import { authRoutes } from '@vlm/contract/auth';
 import { memberRoutes } from '@vlm/contract/members';
 import { decodeJwt, UnsecuredJWT } from 'jose';
@@ -151,5 +152,51 @@ describe('tokens', () => {
     own.advance(91 * DAY);
     expect((await own.anonymous.send(authRoutes.refresh, { body: own.admin.session })).status).toBe(401);
     await expect.poll(() => own.ctx.db.selectFrom('signIns').selectAll().execute()).toEqual([]);
+  });
+});
+
+describe('a request that is checking the old password', () => {
+  const signInsOf = ({ id }) =>
+    server.ctx.db.selectFrom('signIns').select('id').where('userId', '=', id).execute();
+
+  /** Keeps a few sign-ins under way for as long as `change` takes. */
+  async function whileSigningIn<T>({ email }, change: () => Promise<T>) {
+    let busy = true;
+    const loops = [1, 2, 3].map(async () => {
+      while (busy) await signIn(email);
+    });
+    await signIn(email);
+    const result = await change().finally(() => (busy = false));
+    await Promise.all(loops);
+    return result;
+  }
+
+  test('gets no sign-in that outlasts a reset', { repeats: 4 }, async () => {
+    const { user } = await server.admin.addPerson('student');
+    const { code } = await server.admin.call(memberRoutes.reissue, { params: user });
+    const { body } = await whileSigningIn(user, () => redeem(code, 'a new password'));
+    expect(await signInsOf(user)).toEqual([{ id: decodeJwt(body.accessToken).sid }]);
+  });
+
+  test('gets no sign-in that outlasts the account', { repeats: 4 }, async () => {
+    const { user } = await server.admin.addPerson('student');
+    await whileSigningIn(user, () => server.admin.call(memberRoutes.remove, { params: user }));
+    expect(await signInsOf(user)).toEqual([]);
+  });
+
+  test('cannot replace a password that another device has just set', async () => {
+    const phone = await server.admin.addPerson('student');
+    const laptop = new Client(server.url, (await signIn(phone.user.email)).body);
+    const passwords = ['from the phone', 'from the laptop'];
+    const replies = await Promise.all(
+      [phone, laptop].map((device, at) =>
+        device.send(accountRoutes.changePassword, {
+          body: { currentPassword: PASSWORD, password: passwords[at] },
+        }),
+      ),
+    );
+    const accepted = passwords.filter((_, at) => replies[at].status === 204);
+    expect(accepted).toHaveLength(1);
+    expect((await signIn(phone.user.email, accepted[0])).status).toBe(200);
   });
 });

@@ -2,7 +2,7 @@ import type { Selectable } from 'kysely';
 import { isPostgres } from './dialect';
 import type { Db, Tables } from './tables';
 
-type Lockable = 'institutions' | 'courses' | 'videos' | 'quizzes' | 'attempts' | 'gradeItems';
+type Lockable = 'institutions' | 'users' | 'courses' | 'videos' | 'quizzes' | 'attempts' | 'gradeItems';
 
 /**
  * A row, held until the transaction ends: `alone`, or `shared` with others who only need it to stay as it is. Rows that

@@ -4,6 +4,7 @@ import type { Session, User } from '@vlm/contract/auth';
 import type { Invitation } from '@vlm/contract/members';
 import { MINUTE } from '../../adapters/clock';
 import { type Context, perServer, transact } from '../../context';
+import { holdRow } from '../../db/locks';
 import { sortNameOf } from '../../db/names';
 import type { UserRow } from '../../db/tables/core';
 import { conflict, forbidden, invalid, notFound, Refusal, unauthorized } from '../../errors';
@@ -11,7 +12,7 @@ import type { Caller } from '../access';
 import { sameText, sign } from '../signing';
 import { hashCode } from './codes';
 import * as queries from './queries';
-import { endSessionsOf, openSession } from './sessions';
+import { callerOf, endSessionsOf, openSession } from './sessions';
 
 export { addMailedCode, CODE_DAYS, issueCodes } from './codes';
 export { findUser, toUser } from './queries';
@@ -56,7 +57,7 @@ export async function addInstitution(ctx: Context, name: string): Promise<string
   return id;
 }
 
-/** Sets the password, and ends the user's code and their sign-ins, all but `keepSignInId`. */
+/** Sets the password, and ends the user's code and their sign-ins, all but `keepSignInId`, which must still last. */
 export function setPassword(
   ctx: Context,
   userId: string,
@@ -65,8 +66,11 @@ export function setPassword(
 ): Promise<UserRow> {
   return transact(ctx, async (tx) => {
     await queries.takeCode(tx.db, 'userId', userId);
+    // Saved first: this waits for a sign-in that holds the user, which is then among those that end.
+    const user = await queries.savePassword(tx.db, userId, passwordHash);
+    if (keepSignInId) await callerOf(tx, keepSignInId);
     await endSessionsOf(tx, userId, keepSignInId);
-    return queries.savePassword(tx.db, userId, passwordHash);
+    return user;
   });
 }
 
@@ -128,9 +132,15 @@ export async function signIn(
   credentials: { email: string; password: string },
   address: string,
 ): Promise<Session> {
-  const user = await checkPassword(ctx, credentials, address);
-  if (!user) throw unauthorized('That e-mail address and password do not match.');
-  return openSession(ctx, user);
+  const wrong = unauthorized('That e-mail address and password do not match.');
+  const checked = await checkPassword(ctx, credentials, address);
+  if (!checked) throw wrong;
+  return transact(ctx, async (tx) => {
+    // The check is slow enough for a reset or a deletion to pass it.
+    const user = await holdRow(tx.db, 'users', checked.id, 'shared');
+    if (user?.passwordHash !== checked.passwordHash) throw wrong;
+    return openSession(tx, user);
+  });
 }
 
 export async function redeemCode(
