@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { id, pageOf, pageQuery } from './common';
 import { defineRoutes } from './route';
 
-/** The disk of the data folder, on the node that answers. */
+/** The disk that holds the media. With a bucket, that of the data folder on the node that answers. */
 export const diskUsage = z.object({
   mediaOn: z.enum(['disk', 's3']),
   usedBytes: z.number(),

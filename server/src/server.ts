@@ -6,7 +6,7 @@ import { localEvents } from './adapters/events/local';
 import { postgresEvents } from './adapters/events/postgres';
 import { createFfmpeg } from './adapters/ffmpeg';
 import { createMailer } from './adapters/mail';
-import { openStorage } from './adapters/storage';
+import { makeEmptyStorage, openStorage } from './adapters/storage';
 import { createTranslator } from './adapters/translator';
 import { buildApp } from './app';
 import type { Config } from './config';
@@ -15,6 +15,7 @@ import { openDatabase } from './db/connection';
 import { migrate } from './db/migrate';
 import { loadSecret } from './db/secret';
 import { allJobs } from './features';
+import { hasStoredMedia } from './features/uploads/service';
 import { startJobs } from './jobs';
 import { createLog } from './log';
 
@@ -119,6 +120,7 @@ export async function startServer(
 
   try {
     ctx = await openContext(config, parts);
+    if (!(await hasStoredMedia(ctx))) await makeEmptyStorage(config);
     if (roles.serve) app = await buildApp(ctx);
     if (app && config.LOG_LEVEL === 'debug') logRequests(app);
     const url = app ? await listen(app, config) : '';

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdir, readFile, rename, rm, symlink, truncate, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, symlink, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { courseRoutes } from '@vlm/contract/courses';
 import { fileRoutes } from '@vlm/contract/files';
@@ -7,8 +7,10 @@ import { uploadRoutes } from '@vlm/contract/uploads';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { MINUTE } from '../src/adapters/clock';
 import { chunksKey } from '../src/adapters/storage/storage';
+import { backUp } from '../src/commands/backup';
+import { doctor } from '../src/commands/doctor';
 import { fileKey } from '../src/features/files/service';
-import { download } from './support/backup';
+import { download, tempFolder } from './support/backup';
 import { play } from './support/core-job';
 import { type TestServer, testServer } from './support/server';
 import { clip, waitForVideo } from './support/videos';
@@ -72,6 +74,25 @@ test.each([
     await complete();
     expect(await download(instructor, id)).toEqual(bytes);
   }
+  expect(await download(instructor, stored)).toEqual(bytes);
+});
+
+test('neither a backup, the doctor nor a restart takes an empty mount point for the media', async () => {
+  const bytes = randomBytes(3000);
+  const stored = await instructor.upload(course.id, 'file', 'stored.bin', bytes);
+  const fresh = await openUpload('file', bytes);
+  const bringBack = await takeAway((path) => mkdir(path));
+
+  await expect(backUp(server.ctx.config, await tempFolder())).rejects.toThrow('The media folder in DATA_DIR');
+  const report: string[] = [];
+  await doctor(server.ctx.config, (line) => report.push(line));
+  expect(report).toContainEqual(expect.stringMatching(/^FAIL +storage +The media folder in DATA_DIR/));
+  await server.restart();
+  expect(await fresh.send(0)).toMatchObject(unavailable);
+  expect(await readdir(media)).toEqual([]);
+
+  await bringBack();
+  expect((await fresh.send(0)).status).toBe(200);
   expect(await download(instructor, stored)).toEqual(bytes);
 });
 

@@ -1,12 +1,11 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
-import { makeDataFolder } from '../adapters/data-folder';
-import { openStorage } from '../adapters/storage';
+import { isNewDataFolder, makeDataFolder } from '../adapters/data-folder';
+import { diskSpace, makeEmptyStorage, openStorage } from '../adapters/storage';
 import { describeModels } from '../adapters/translator';
 import type { Config } from '../config';
 import { migrations } from '../db/migrations';
@@ -41,14 +40,15 @@ async function checkDatabase(config: Config): Promise<string> {
 
 async function checkStorage(config: Config): Promise<string> {
   await makeDataFolder(config);
+  if (isNewDataFolder(config)) await makeEmptyStorage(config);
   const storage = await openStorage(config);
   const key = `doctor-${randomUUID()}`;
   await storage.put(key, Buffer.from(key));
   const read = await text(await storage.read(key)).finally(() => storage.remove(key));
   if (read !== key) throw new Error('A test object came back changed.');
-  const { bavail, bsize } = await statfs(config.DATA_DIR);
+  const { folder, freeBytes } = await diskSpace(config);
   const where = config.S3_BUCKET ? `bucket ${config.S3_BUCKET}` : 'disk';
-  return `${where}, written and read back; ${gigabytes(bavail * bsize)} free in ${config.DATA_DIR}`;
+  return `${where}, written and read back; ${gigabytes(freeBytes)} free in ${folder}`;
 }
 
 async function checkWebApp({ WEB_DIR }: Config): Promise<string> {

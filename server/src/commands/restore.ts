@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { claimDataFolder } from '../adapters/data-folder';
 import { outageOf } from '../adapters/outages';
-import { openStorage } from '../adapters/storage';
+import { makeEmptyStorage, openStorage } from '../adapters/storage';
 import { ignoreMissing, type Storage } from '../adapters/storage/storage';
 import type { Config } from '../config';
 import { insertAll, replaceRows, type Row } from '../db/bulk';
@@ -90,6 +90,7 @@ export async function restore(config: Config, folder: string, known = migrations
   try {
     db = openDatabase(config, createLog(config));
     await requireUnused(db, manifest);
+    await makeEmptyStorage(config);
     const storage = await openStorage(config);
     await checking(files.OBJECTS, () => restoreObjects(archive, storage, manifest.objects));
 

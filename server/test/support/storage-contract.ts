@@ -8,7 +8,7 @@ import { buffer, text } from 'node:stream/consumers';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { makeDataFolder, scratchDirOf } from '../../src/adapters/data-folder';
 import { outageOf } from '../../src/adapters/outages';
-import { openStorage } from '../../src/adapters/storage';
+import { makeEmptyStorage, openStorage } from '../../src/adapters/storage';
 import { readConfig } from '../../src/config';
 
 /** What every kind of storage must do. `settings` chooses the kind. */
@@ -17,6 +17,7 @@ export function storageContract(settings: () => Promise<object>) {
   beforeAll(async () => {
     config = readConfig({ DATA_DIR: await mkdtemp(join(tmpdir(), 'vlm-storage-')), ...(await settings()) });
     await makeDataFolder(config);
+    await makeEmptyStorage(config);
     storage = await openStorage(config);
   });
   afterAll(() => rm(config.DATA_DIR, { recursive: true }));

@@ -2,25 +2,22 @@ import { stat } from 'node:fs/promises';
 import { Outage, outageOf } from '../outages';
 import type { Storage } from './storage';
 
-const PART = 'The media folder in DATA_DIR failed';
+export function folderIsAway(cause: Error): never {
+  throw new Outage('storage_unavailable', 'The media folder in DATA_DIR failed', cause);
+}
 
 /**
  * A disk store that reports an outage while its folder is forbidden or away. `landmark` is a folder inside it that is
  * always there, which tells the store from the empty mount point of a volume that has dropped out.
  */
 export function watched(store: Required<Storage>, landmark: string): Storage {
-  async function requirePresent(): Promise<void> {
-    await stat(landmark).catch((cause: Error) => {
-      throw new Outage('storage_unavailable', PART, cause);
-    });
-  }
+  const requirePresent = (): Promise<unknown> => stat(landmark).catch(folderIsAway);
 
   async function explain(error: NodeJS.ErrnoException): Promise<never> {
     if (outageOf(error)) throw error;
     await requirePresent();
-    throw ['EACCES', 'EPERM'].includes(error.code ?? '')
-      ? new Outage('storage_unavailable', PART, error)
-      : error;
+    if (['EACCES', 'EPERM'].includes(error.code ?? '')) folderIsAway(error);
+    throw error;
   }
 
   /** For what would otherwise seem to succeed, and write to or look in the wrong place. */

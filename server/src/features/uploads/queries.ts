@@ -4,6 +4,9 @@ import type { UploadRow } from '../../db/tables/core';
 export const findUpload = (db: Db, id: string): Promise<UploadRow | undefined> =>
   db.selectFrom('uploads').selectAll().where('id', '=', id).executeTakeFirst();
 
+export const anyStored = async (db: Db): Promise<boolean> =>
+  (await db.selectFrom('uploads').select('id').where('storedBytes', '>', 0).limit(1).execute()).length > 0;
+
 /** False when the id is taken. */
 export async function insertUpload(db: Db, upload: UploadRow): Promise<boolean> {
   const added = await db

@@ -131,6 +131,9 @@ export async function cancelUpload(ctx: Context, caller: Caller, id: string): Pr
     throw conflict('completed', 'That upload has finished. Delete it from the course instead.');
 }
 
+/** Whether the store has been given anything. Every object begins as an upload, whose row lasts as long as its course. */
+export const hasStoredMedia = ({ db }: Context): Promise<boolean> => queries.anyStored(db);
+
 export const abandonedUploads = ({ db, clock }: Context): Promise<string[]> =>
   queries.untouchedSince(db, clock.now() - ABANDONED_AFTER_MS);
 

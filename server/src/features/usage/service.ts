@@ -1,6 +1,6 @@
-import { statfs } from 'node:fs/promises';
 import type { Page, PageQuery } from '@vlm/contract/common';
 import type { CourseUsage, DiskUsage } from '@vlm/contract/usage';
+import { diskSpace } from '../../adapters/storage';
 import { courseFolder } from '../../adapters/storage/storage';
 import type { Context } from '../../context';
 import { paginate } from '../../db/paging';
@@ -9,12 +9,8 @@ import { type Caller, requireAdmin } from '../access';
 
 export async function describeDisk({ config }: Context, caller: Caller): Promise<DiskUsage> {
   requireAdmin(caller);
-  const { bsize, blocks, bfree, bavail } = await statfs(config.DATA_DIR);
-  return {
-    mediaOn: config.S3_BUCKET ? 's3' : 'disk',
-    usedBytes: (blocks - bfree) * bsize,
-    freeBytes: bavail * bsize,
-  };
+  const { usedBytes, freeBytes } = await diskSpace(config);
+  return { mediaOn: config.S3_BUCKET ? 's3' : 'disk', usedBytes, freeBytes };
 }
 
 /** Measured in the store itself, so renditions and unfinished uploads count too. */
