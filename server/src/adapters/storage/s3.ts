@@ -23,6 +23,10 @@ import {
   type StoredObject,
 } from './storage';
 
+// On Node 20 the SDK warns that its later releases need Node 22. Ours is pinned to one that does not.
+// eslint-disable-next-line no-restricted-properties -- The SDK has no other switch for it.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+
 const PART_BYTES = 16 * 2 ** 20;
 const REMOVALS_AT_ONCE = 16;
 
