@@ -18,6 +18,9 @@ const FREE =
 /** Packages that give their licence in an older field, which the lock file leaves out. */
 const DECLARED_ELSEWHERE: Record<string, string> = { 'qrcode-terminal': 'Apache-2.0', requireg: 'MIT' };
 
+/** The families whose licence the routing table knows. It would give any other model that of OPUS-MT. */
+const KNOWN_MODELS = /^(Helsinki-NLP\/opus-mt-|facebook\/m2m100_)/;
+
 function isFree(licence: string): boolean {
   try {
     return satisfies(licence, FREE);
@@ -38,7 +41,10 @@ const packages = Object.entries(lock.packages)
     const name = path.split('node_modules/').at(-1) ?? path;
     return { name, licence: license ?? DECLARED_ELSEWHERE[name] ?? 'no licence' };
   });
-const models = defaultModels().map(({ model, licence }) => ({ name: model, licence }));
+const models = defaultModels().map(({ model, licence }) => ({
+  name: model,
+  licence: KNOWN_MODELS.test(model) ? licence : 'an unread licence',
+}));
 
 const refused = [...packages, ...models].filter(({ licence }) => !isFree(licence));
 for (const { name, licence } of refused)

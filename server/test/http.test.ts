@@ -62,6 +62,22 @@ test('the routes that scripts depend on keep their names', async () => {
   }
 });
 
+test('every list that can grow comes in pages', async () => {
+  const { paths } = await (await fetch(`${server.url}/openapi.json`)).json();
+  const unpaged = Object.keys(paths).filter((path) => {
+    const { parameters = [], responses } = paths[path].get ?? {};
+    const fields = responses?.[200]?.content?.['application/json'].schema.properties ?? {};
+    const limit = parameters.find(({ name }) => name === 'limit');
+    return fields.items && !(fields.nextCursor && limit?.schema.maximum === limits.pageSizeMax);
+  });
+  expect(unpaged.sort()).toEqual([
+    '/courses/{id}/search',
+    '/languages',
+    '/videos/{id}/cues',
+    '/videos/{id}/playlists',
+  ]);
+});
+
 test('the root leads to the web app', async () => {
   const response = await fetch(server.url, { redirect: 'manual' });
   expect([response.status, response.headers.get('location')]).toEqual([302, '/app/']);
