@@ -31,6 +31,13 @@ const program = new Command('vlm')
   .showHelpAfterError('Run vlm --help for the commands.')
   .addHelpText('after', `\nSettings, as environment variables (default in brackets):\n${settingsHelp}`)
   .allowExcessArguments()
+  .hook('preSubcommand', (root, chosen) => {
+    if (root.opts().demo) root.error(`error: --demo does not go with '${chosen.name()}'`);
+  })
+  .hook('preAction', (_, chosen) => {
+    // The database and backups hold password hashes and the signing secret. Models may be shared among users.
+    if (chosen.parent?.name() !== 'models') process.umask(0o077);
+  })
   .action(({ demo }: { demo?: true }, { args: [unknown] }: Command) => {
     if (unknown !== undefined) program.error(`error: unknown command '${unknown}'`);
     return start(demo ? 'demo' : 'all');
@@ -81,12 +88,14 @@ command('reset-password <email>', 'Print a one-time link with which this person 
 command(
   'pull <languages...>',
   'Download the models for these language codes, or for all.',
-  program.command('models').description('Manage the translation models.'),
+  program
+    .command('models')
+    .description('Download translation models ahead of time: vlm models pull [--from en] es fr, or all.'),
 )
   .option('--from <language>', "the subtitles' own language", 'en')
   .action(async (languages: string[], { from }: { from: string }) => {
-    const { pullModels } = await import('./adapters/translator');
-    await pullModels(readConfig(), languages, say, from);
+    const { pull } = await import('./commands/models');
+    await pull(readConfig(), languages, from, say);
   });
 
 try {

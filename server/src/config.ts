@@ -37,7 +37,8 @@ const proxies = z
   .refine(
     (list) => list.split(',').every((entry) => proxy.safeParse(entry.trim()).success),
     'must list addresses, ranges such as 10.0.0.0/8, or loopback, linklocal or uniquelocal, with commas between',
-  );
+  )
+  .refine((list) => !/\/0\b/.test(list), "must not be every address: name the proxy's own");
 
 const YEARS_10 = 315_360_000;
 

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
+import { stat, symlink, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
@@ -10,6 +10,7 @@ import { fileRoutes } from '@vlm/contract/files';
 import { uploadRoutes } from '@vlm/contract/uploads';
 import { videoRoutes } from '@vlm/contract/videos';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { findProgram } from '../../scripts/programs';
 import { tempFolder } from './support/backup';
 import { runCli } from './support/cli';
 import { Client, PASSWORD, setUpInstitution } from './support/client';
@@ -95,6 +96,7 @@ test.each([
   [{ PORT: 'eighty' }, [], /^vlm: PORT must be a whole number.*\n$/],
   [{ FFMPEG_PATH: '/nowhere/ffmpeg' }, [], /^vlm: Cannot run \/nowhere\/ffmpeg\. .*FFMPEG_PATH.*\n$/],
   [{}, ['worker'], /^vlm: A separate worker needs DATABASE_URL and S3_BUCKET.*\n$/],
+  [{}, ['serve', '--demo'], /^error: --demo does not go with 'serve'/],
   [{}, ['bakup'], /^error: unknown command 'bakup'/],
 ])('%j %j is refused with its cause', async (more, args, message) => {
   expect(await runCli({ ...env, ...more }, ...args)).toEqual({
@@ -102,6 +104,38 @@ test.each([
     stdout: '',
     stderr: expect.stringMatching(message),
   });
+});
+
+test('an ffmpeg without its ffprobe is refused before anyone uploads', async () => {
+  const FFMPEG_PATH = join(await tempFolder(), 'ffmpeg');
+  await symlink(findProgram('ffmpeg')!, FFMPEG_PATH);
+  expect(await runCli({ ...env, FFMPEG_PATH })).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/^vlm: Cannot run the ffprobe beside .*FFMPEG_PATH/),
+  });
+});
+
+test("Node's warnings are log lines too, and the S3 client adds none", async () => {
+  const empty = await emptySettings();
+  onTestFinished(empty.remove);
+  const bucket = {
+    S3_ENDPOINT: server.url,
+    S3_BUCKET: 'a',
+    S3_ACCESS_KEY_ID: 'a',
+    S3_SECRET_ACCESS_KEY: 'a',
+  };
+  const warner = [
+    '--import',
+    'data:text/javascript,process.on("SIGHUP",()=>process.emitWarning("Mind this"))',
+  ];
+  const node = await spawnServer(
+    { ...empty.env, ...bucket, LOG_LEVEL: 'warn' },
+    { cli: [...warner, ...sourceCli] },
+  );
+  onTestFinished(() => node.stop());
+  node.child.kill('SIGHUP');
+  await expect.poll(node.output).toContain('"msg":"Mind this"');
+  expect(node.output()).not.toMatch(/Warning:|AWS/);
 });
 
 test('doctor and backup run beside the server, and leave its work in progress alone', async () => {
@@ -118,6 +152,8 @@ test('doctor and backup run beside the server, and leave its work in progress al
     stdout: expect.stringMatching(/^Saved \d+ rows and \d+ media objects/),
   });
   expect(existsSync(draft)).toBe(true);
+  for (const path of [join(env.DATA_DIR, env.DATABASE_URL ? 'media' : 'vlm.db'), join(folder, 'rows')])
+    expect((await stat(path)).mode & 0o077, `${path} is closed to other users`).toBe(0);
 
   const target = await emptySettings();
   onTestFinished(target.remove);

@@ -7,6 +7,7 @@ test.each([
   [{ PORT: '70000' }, 'PORT must be a whole number from 0 to 65535.'],
   [{ PUBLIC_URL: 'learn.example.edu' }, 'PUBLIC_URL must be an address such as https://learn.example.edu.'],
   [{ PUBLIC_URL: 'https://example.edu/learn' }, /^PUBLIC_URL must have no path/],
+  [{ TRUST_PROXY: '0.0.0.0/0' }, /^TRUST_PROXY must not be every address/],
   [{ TRUST_PROXY: 'true' }, /^TRUST_PROXY must list addresses/],
   [
     { S3_BUCKET: 'media', S3_ACCESS_KEY_ID: 'key' },

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { isNewDataFolder, makeDataFolder } from '../adapters/data-folder';
+import { createFfmpeg } from '../adapters/ffmpeg';
 import { diskSpace, makeEmptyStorage, openStorage } from '../adapters/storage';
 import { describeModels } from '../adapters/translator';
 import type { Config } from '../config';
@@ -24,6 +25,14 @@ export async function checkFfmpeg({ FFMPEG_PATH }: Config): Promise<string> {
   const lacking = ['libx264', 'aac'].find((encoder) => !stdout.includes(` ${encoder} `));
   if (lacking)
     throw new Error(`${FFMPEG_PATH} has no ${lacking} encoder. Set FFMPEG_PATH to an ffmpeg that has.`);
+  await createFfmpeg({ FFMPEG_PATH })
+    .probe(['-version'])
+    .catch((cause: unknown) => {
+      throw new Error(
+        `Cannot run the ffprobe beside ${FFMPEG_PATH}. Set FFMPEG_PATH to an ffmpeg that has one.`,
+        { cause },
+      );
+    });
   return /version \S+/.exec(stderr)?.[0] ?? FFMPEG_PATH;
 }
 
@@ -51,7 +60,7 @@ async function checkStorage(config: Config): Promise<string> {
   return `${where}, written and read back; ${gigabytes(freeBytes)} free in ${folder}`;
 }
 
-async function checkWebApp({ WEB_DIR }: Config): Promise<string> {
+export async function checkWebApp({ WEB_DIR }: Config): Promise<string> {
   if (existsSync(join(WEB_DIR, 'index.html'))) return WEB_DIR;
   throw new Error(`${WEB_DIR} holds no web app. Check WEB_DIR; in a checkout, run npm run build.`);
 }

@@ -2,9 +2,10 @@ import { networkInterfaces } from 'node:os';
 import type { Config } from '../config';
 import type { Context } from '../context';
 import { setupCode } from '../features/auth/service';
+import { createLog } from '../log';
 import { type Server, startServer } from '../server';
 import { fillDemo } from './demo';
-import { checkFfmpeg } from './doctor';
+import { checkFfmpeg, checkWebApp } from './doctor';
 
 export type Mode = 'all' | 'demo' | 'serve' | 'worker';
 
@@ -52,9 +53,14 @@ export async function start(config: Config, mode: Mode, say: (line: string) => v
   const roles = { serve: mode !== 'worker', work: mode !== 'serve' || !shared };
   if (roles.work) await checkFfmpeg(config);
 
-  const server = await startServer(config, {}, roles);
+  const log = createLog(config);
+  // Node's own listener would put lines of plain text in the log.
+  process.removeAllListeners('warning').on('warning', ({ message }) => log.warn(message));
+
+  const server = await startServer(config, { log }, roles);
   closeOnSignal(server);
   if (!roles.serve) return say('Ready: waiting for jobs.');
+  await checkWebApp(config).catch(({ message }: Error) => log.warn(message));
   if (mode === 'demo') await addDemo(server.ctx, say);
 
   const code = await setupCode(server.ctx);
