@@ -10,6 +10,11 @@ export class Refusal extends Error {
   }
 }
 
+/** For `catch`, where being refused is an answer and any other error is a fault. */
+export function unlessRefused(error: unknown): undefined {
+  if (!(error instanceof Refusal)) throw error;
+}
+
 export const invalid = (message: string): Refusal => new Refusal(400, 'invalid', message);
 
 export const unauthorized = (message = 'Please sign in again.'): Refusal =>

@@ -3,7 +3,7 @@ import type { ChatMessage } from '@vlm/contract/chat';
 import { closeUnauthorized, type ServerFrame } from '@vlm/contract/socket';
 import type { LiveEvent } from '../adapters/events/events';
 import type { Context } from '../context';
-import { Refusal } from '../errors';
+import { unlessRefused } from '../errors';
 import { isActive, membersOf, requireCourse } from '../features/access';
 import { callerOf } from '../features/auth/service';
 import { changesBetween, latestRevision } from '../features/chat/service';
@@ -11,10 +11,6 @@ import { notificationsOf } from '../features/notifications/service';
 import { Groups, type Peer, send } from './peers';
 
 type ChatEvent = Extract<LiveEvent, { type: 'chat' }>;
-
-const unlessRefused = (error: unknown): undefined => {
-  if (!(error instanceof Refusal)) throw error;
-};
 
 function frameOf(message: ChatMessage): ServerFrame {
   const { id, courseId, revision } = message;

@@ -6,7 +6,7 @@ import { type Context, transact } from '../../context';
 import { mapPage } from '../../db/paging';
 import type { CourseRow } from '../../db/tables/core';
 import type { NoteRow } from '../../db/tables/discussion';
-import { forbidden, invalid, notFound, Refusal } from '../../errors';
+import { forbidden, invalid, notFound, unlessRefused } from '../../errors';
 import { type Caller, requireCourse, requireFeature, requireInCourse } from '../access';
 import { lockCourse } from '../courses/service';
 import { insertSent } from '../resends';
@@ -39,9 +39,7 @@ async function requireOwn(ctx: Context, caller: Caller, note: NoteRow | undefine
 }
 
 async function requireVideoOf(ctx: Context, caller: Caller, courseId: string, id: string): Promise<void> {
-  const video = await requireVideo(ctx, caller, id).catch((error: unknown) => {
-    if (!(error instanceof Refusal)) throw error;
-  });
+  const video = await requireVideo(ctx, caller, id).catch(unlessRefused);
   if (video?.row.courseId !== courseId)
     throw invalid('The linked video is not in this course. Choose another, or remove the link.');
 }

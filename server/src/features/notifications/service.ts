@@ -14,18 +14,13 @@ const toNotification = ({ noticeId, ...row }: queries.NotificationRow): Notifica
   createdAt: iso(row.createdAt),
 });
 
-type Notice = Omit<NoticeRow, 'id' | 'eventKey'> & {
-  /** Tells apart two events of one type about one target, such as a quiz's publication and its release. */
-  occasion?: string;
-};
-
 /** Tells the course's active enrolments of an event, once however often it is called for that event. */
 export function notify(
   ctx: Context,
-  { occasion = '', ...fields }: Notice,
+  fields: Omit<NoticeRow, 'id' | 'eventKey'>,
   audience: queries.Audience = {},
 ): Promise<void> {
-  const notice = { ...fields, id: randomUUID(), eventKey: `${fields.type}:${fields.targetId}:${occasion}` };
+  const notice = { ...fields, id: randomUUID(), eventKey: `${fields.type}:${fields.targetId}` };
   return transact(ctx, async (tx) => {
     if (!(await queries.insertNotice(tx.db, notice))) return;
     await queries.deliver(tx.db, notice, tx.clock.now(), audience);
