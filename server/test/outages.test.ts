@@ -102,10 +102,13 @@ test.each([
 ])('an upload whose stored bytes are %s starts over', async (_, spoil) => {
   const bytes = randomBytes(3000);
   const { id, send, complete } = await openUpload('file', bytes);
+  const chunks = join(media, chunksKey(fileKey(course.id, id)));
   await send(0, 1000);
-  await spoil(join(media, chunksKey(fileKey(course.id, id))));
-  expect(await send(1000)).toMatchObject({ status: 409, body: { offset: 0 } });
-  await send(0);
+  for (const next of [() => send(1000), complete]) {
+    await spoil(chunks);
+    expect(await next()).toMatchObject({ status: 409, body: { offset: 0 } });
+    await send(0);
+  }
   await complete();
   expect(await download(instructor, id)).toEqual(bytes);
 });

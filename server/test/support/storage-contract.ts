@@ -70,7 +70,7 @@ export function storageContract(settings: () => Promise<object>) {
       [900, 2000],
     ])
       await send(start, end);
-    await expect(storage.joinChunks('e/upload', 3000)).rejects.toThrow('not 3000');
+    await expect(storage.joinChunks('e/upload', 3000)).rejects.toMatchObject({ code: 'ENOENT' });
     expect(await storage.size('e/upload')).toBeUndefined();
     expect(await buffer(await storage.readChunks('e/upload', 1500))).toEqual(bytes.subarray(0, 1500));
 

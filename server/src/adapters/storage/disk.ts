@@ -17,6 +17,7 @@ import {
   type ByteRange,
   chunksKey,
   ignoreMissing,
+  missing,
   requireSize,
   type Storage,
   type StoredObject,
@@ -95,8 +96,7 @@ export function diskStorage(root: string, scratch: string): Required<Storage> {
       const path = chunksOf(key);
       await makeFolder(dirname(path));
       await withHandle(path, constants.O_WRONLY | (offset === 0 ? constants.O_CREAT : 0), async (file) => {
-        if ((await file.stat()).size < offset)
-          throw Object.assign(new Error(`${key} lacks bytes before ${offset}`), { code: 'ENOENT' });
+        if ((await file.stat()).size < offset) throw missing(`Byte ${offset - 1} of ${key}`);
         // A nearly full disk takes part of a write, and refuses only the next one.
         for (let done = 0; done < bytes.length;) {
           done += (await file.write(bytes, done, bytes.length - done, offset + done)).bytesWritten;

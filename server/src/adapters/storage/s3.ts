@@ -18,6 +18,7 @@ import {
   type ByteRange,
   chunksKey,
   ignoreMissing,
+  missing,
   requireSize,
   type Storage,
   type StoredObject,
@@ -29,9 +30,6 @@ process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
 
 const PART_BYTES = 16 * 2 ** 20;
 const REMOVALS_AT_ONCE = 16;
-
-const missing = (key: string): Error =>
-  Object.assign(new Error(`${key} is not in the bucket`), { code: 'ENOENT' });
 
 function explain(error: Error, key: string): Error {
   if (['NoSuchKey', 'NotFound'].includes(error.name)) return missing(key);

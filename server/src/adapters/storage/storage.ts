@@ -21,7 +21,7 @@ export interface Storage {
    * code ENOENT when the parts before it are gone, and never leaves zeros in their place.
    */
   putChunk(key: string, offset: number, bytes: Uint8Array): Promise<void>;
-  /** Safe to repeat. */
+  /** Safe to repeat. Rejects with the code ENOENT when a part is gone. */
   joinChunks(key: string, sizeBytes: number): Promise<void>;
   /** The first `sizeBytes` of an object whose chunks are not joined yet. */
   readChunks(key: string, sizeBytes: number): Promise<Readable>;
@@ -47,10 +47,14 @@ export const courseFolder = (courseId: string): string => `${COURSES}/${courseId
 export const chunksKey = (key: string): string => `${key}.part`;
 export const isChunk = (key: string): boolean => /\.part(\/|$)/.test(key);
 
+export const missing = (what: string): Error =>
+  Object.assign(new Error(`${what} is not in the store`), { code: 'ENOENT' });
+
 export function ignoreMissing(error: NodeJS.ErrnoException): undefined {
   if (error.code !== 'ENOENT') throw error;
 }
 
 export function requireSize(key: string, stored: number | undefined, wanted: number): void {
-  if (stored !== wanted) throw new Error(`${key} holds ${stored ?? 'no'} bytes, not ${wanted}`);
+  if (stored === undefined) throw missing(`A chunk of ${key}`);
+  if (stored !== wanted) throw new Error(`${key} holds ${stored} bytes, not ${wanted}`);
 }

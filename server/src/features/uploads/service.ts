@@ -101,12 +101,18 @@ export async function storeChunk(
   return { offset: end };
 }
 
+async function joinOrStartOver({ db, storage, clock }: Context, row: UploadRow): Promise<void> {
+  if (await storage.joinChunks(row.storageKey, row.sizeBytes).then(() => true, ignoreMissing)) return;
+  await queries.advance(db, row, { storedBytes: 0, touchedAt: clock.now() });
+  throw wrongOffset({ ...row, storedBytes: 0 });
+}
+
 export async function completeUpload(ctx: Context, caller: Caller, id: string): Promise<UploadResult> {
   const row = await requireUpload(ctx, caller, id);
   if (row.storedBytes < row.sizeBytes) throw wrongOffset(row);
   if (!row.completed) {
     if (row.sizeBytes === 0) await ctx.storage.put(row.storageKey, new Uint8Array());
-    else await ctx.storage.joinChunks(row.storageKey, row.sizeBytes);
+    else await joinOrStartOver(ctx, row);
     await transact(ctx, async (tx) => {
       if (!(await queries.advance(tx.db, row, { completed: 1 }))) await requireUpload(tx, caller, id);
       else if (row.kind === 'video') await markUploaded(tx, id);
