@@ -112,6 +112,24 @@ test("signing out closes that sign-in's sockets, and not the user's others", asy
   expect((await kept.next('message')).message.text).toBe('Hello');
 });
 
+test('a sign-out that passes a socket while it is being let in still closes it', async () => {
+  const student = await server.admin.addPerson('student');
+  const { ctx } = server;
+  const { db } = ctx;
+  ctx.db = db.withPlugin({
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      if (!result.rows[0]?.signInId) return result;
+      ctx.db = db;
+      await student.call(authRoutes.signOut, { body: { refreshToken: student.session!.refreshToken } });
+      return result;
+    },
+  });
+  const { closed, send, next } = await student.connect();
+  send({ type: 'ping' });
+  expect(await Promise.race([closed, next('pong')])).toBe(4401);
+});
+
 test('a notification reaches its user without a room; changes reach only the room', async () => {
   const { course, student, classmate, instructor } = await server.admin.addClass();
   const [outside, inside] = [await student.connect(), await classmate.connect(course.id)];

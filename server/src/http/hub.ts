@@ -5,7 +5,7 @@ import type { LiveEvent } from '../adapters/events/events';
 import type { Context } from '../context';
 import { unlessRefused } from '../errors';
 import { isActive, membersOf, requireCourse } from '../features/access';
-import { callerOf } from '../features/auth/service';
+import { authenticate, callerOf } from '../features/auth/service';
 import { changesBetween, latestRevision } from '../features/chat/service';
 import { notificationsOf } from '../features/notifications/service';
 import { Groups, type Peer, send } from './peers';
@@ -27,6 +27,8 @@ export class Hub {
   private readonly waiting = new Map<string, ChatEvent>();
   /** Counts the changes of access that are dealt with. */
   private accessChanges = 0;
+  /** Counts the events after which a sign-in may have ended. */
+  private accountEvents = 0;
   private turn: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly ctx: Context) {}
@@ -38,8 +40,19 @@ export class Hub {
     return done;
   }
 
-  add(peer: Peer): void {
+  /** Adds a socket under the token's user, unless it has closed meanwhile. */
+  async admit(link: Pick<Peer, 'socket' | 'wire'>, accessToken?: string): Promise<Peer | undefined> {
+    const checkedAt = this.accountEvents;
+    const peer = { ...link, caller: await authenticate(this.ctx, accessToken), rooms: new Set<string>() };
+    if (peer.socket.readyState !== peer.socket.OPEN) return undefined;
     this.users.put(peer.caller.id, peer);
+    // An event that came during the check could not find this socket.
+    if (this.accountEvents !== checkedAt)
+      peer.caller = await callerOf(this.ctx, peer.caller.signInId).catch((error: unknown) => {
+        this.remove(peer);
+        throw error;
+      });
+    return peer;
   }
 
   has = (peer: Peer): boolean => this.users.get(peer.caller.id)?.has(peer) ?? false;
@@ -71,6 +84,7 @@ export class Hub {
   }
 
   hear = (heard: LiveEvent): void => {
+    if (heard.type === 'account' || heard.type === 'missed') this.accountEvents++;
     if (this.users.size === 0 || heard.type === 'work') return;
     const event = { ...heard };
     if (event.type === 'chat') {

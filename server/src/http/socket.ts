@@ -7,7 +7,6 @@ import { z } from 'zod';
 import { SECOND } from '../adapters/clock';
 import type { Context } from '../context';
 import { invalid } from '../errors';
-import { authenticate } from '../features/auth/service';
 import { sendMessage } from '../features/chat/service';
 import { refusalOf } from './errors';
 import { Hub } from './hub';
@@ -89,14 +88,8 @@ export async function serveSocket(app: FastifyInstance, ctx: Context): Promise<v
 
   async function admit(socket: WebSocket, request: FastifyRequest): Promise<Peer | undefined> {
     try {
-      const caller = await authenticate(
-        ctx,
-        request.headers['sec-websocket-protocol']?.split(',')[1]?.trim(),
-      );
-      const peer = { socket, wire: request.socket, caller, rooms: new Set<string>() };
-      if (socket.readyState !== socket.OPEN) return undefined;
-      hub.add(peer);
-      return peer;
+      const accessToken = request.headers['sec-websocket-protocol']?.split(',')[1]?.trim();
+      return await hub.admit({ socket, wire: request.socket }, accessToken);
     } catch (error) {
       // A browser cannot read the status of a refused handshake, but it can read a close code.
       socket.close(refusalOf(error).status === 401 ? closeUnauthorized : 1013);
