@@ -22,7 +22,6 @@ export interface LayerNames {
 /** How one family of transformers differs from the others. */
 export interface Architecture extends Shape {
   encoderLayers: number;
-  padId: number;
   activation: 'relu' | 'swish' | 'silu' | 'gelu';
   /** Whether a block normalises its input, and each side its output, or a block normalises its output. */
   normFirst: boolean;
@@ -34,9 +33,17 @@ export interface Architecture extends Shape {
   distanceBias?(weights: Checkpoint, side: Side): DistanceBias;
 }
 
-/** The SentencePiece model for source text, and the table from pieces to ids where that is a file of its own. */
-export const vocabularyFiles: Record<Family, { pieces: string; ids?: string }> = {
-  marian: { pieces: 'source.spm', ids: 'vocab.json' },
+export interface VocabularyFiles {
+  /** The SentencePiece model for source text. */
+  pieces: string;
+  /** The one for translations, where it is another. */
+  targetPieces?: string;
+  /** The table from pieces to ids, where that is a file of its own. */
+  ids?: string;
+}
+
+export const vocabularyFiles: Record<Family, VocabularyFiles> = {
+  marian: { pieces: 'source.spm', targetPieces: 'target.spm', ids: 'vocab.json' },
   m2m_100: { pieces: 'sentencepiece.bpe.model', ids: 'vocab.json' },
   t5: { pieces: 'spiece.model' },
 };
@@ -45,7 +52,6 @@ const common = z.object({
   d_model: z.int(),
   decoder_start_token_id: z.int(),
   eos_token_id: z.int(),
-  pad_token_id: z.int(),
   tie_word_embeddings: z.literal(true).optional(),
 });
 
@@ -74,7 +80,6 @@ const commonOf = (config: z.output<typeof common>) => ({
   width: config.d_model,
   startId: config.decoder_start_token_id,
   endId: config.eos_token_id,
-  padId: config.pad_token_id,
 });
 
 function bartLikeArchitecture(config: z.output<typeof bartLike>): Architecture {

@@ -1,17 +1,17 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { files, type Manifest, type Precision } from '../manifest';
-import { type Architecture, architectureOf } from './architecture';
+import { type Architecture, architectureOf, type VocabularyFiles } from './architecture';
 import { type Checkpoint, openCheckpoint, type Tensor } from './checkpoint';
 import { buildDecoder, buildEncoder } from './graphs';
 import { Layers } from './layers';
 import { Graph } from './onnx';
 import { quantize } from './quantize';
-import { buildVocabulary } from './sentencepiece';
+import { buildVocabulary, writableIds } from './sentencepiece';
 
 export interface Conversion extends Pick<Manifest, 'model' | 'commit' | 'precision'> {
   /** The paths of the published files. */
-  from: { config: string; weights: string; pieces: string; ids?: string };
+  from: { config: string; weights: string } & VocabularyFiles;
   /** An empty folder. */
   to: string;
 }
@@ -35,14 +35,6 @@ function embeddingsFile(embeddings: Tensor, model: Architecture, precision: Prec
   return Buffer.concat(parts.map((part) => new Uint8Array(part.buffer)));
 }
 
-function outputBiasOf(weights: Checkpoint, model: Architecture, tokens: number): Float32Array {
-  const name = 'final_logits_bias';
-  const bias = weights.has(name) ? weights.get(name).values : new Float32Array(tokens);
-  // Marian was trained without a padding token, so that row's score means nothing.
-  if (model.family === 'marian') bias[model.padId] = -1e30;
-  return bias;
-}
-
 /** Turns a model as its makers publish it into the files that the engine runs. */
 export async function convert({ from, to, ...origin }: Conversion): Promise<void> {
   const { precision } = origin;
@@ -57,14 +49,19 @@ export async function convert({ from, to, ...origin }: Conversion): Promise<void
     graph.save();
   }
 
+  const idsFile = from.ids && readFileSync(from.ids, 'utf8');
+  const vocabulary = buildVocabulary(model.family, readFileSync(from.pieces), idsFile);
+  write(files.vocabulary, JSON.stringify(vocabulary));
+
   const embeddings = embeddingsOf(weights);
-  const outputBias = outputBiasOf(weights, model, embeddings.shape[0]!);
+  const bias = weights.has('final_logits_bias') ? weights.get('final_logits_bias').values : undefined;
+  const ids = from.targetPieces
+    ? writableIds(vocabulary.pieces, readFileSync(from.pieces), readFileSync(from.targetPieces))
+    : [...Array(embeddings.shape[0]).keys()];
   write(files.embeddings, embeddingsFile(embeddings, model, precision));
   writeGraph(files.encoder, buildEncoder);
-  writeGraph(files.decoder, (layers) => buildDecoder(layers, embeddings, outputBias));
+  writeGraph(files.decoder, (layers) => buildDecoder(layers, { embeddings, bias, ids }));
 
-  const ids = from.ids && readFileSync(from.ids, 'utf8');
-  write(files.vocabulary, JSON.stringify(buildVocabulary(model.family, readFileSync(from.pieces), ids)));
   const { family, width, heads, headSize, decoderLayers, startId, endId } = model;
   const manifest: Manifest = {
     ...origin,

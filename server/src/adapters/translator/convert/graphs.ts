@@ -1,5 +1,12 @@
-import type { Tensor } from './checkpoint';
 import type { Layers } from './layers';
+import { chooseTokens, type OutputLayer } from './output';
+
+/** Makes keys and values an output, turned so that each head's tokens lie together as they do in a cache. */
+function outputForCache(layers: Layers, tokens: string, name: string): void {
+  const { graph, model } = layers;
+  const heads = layers.reshape(tokens, 0, -1, model.headSize);
+  graph.node('Transpose', [heads], { perm: [1, 0, 2] }, [graph.output(name)]);
+}
 
 /**
  * Encodes several sentences, their tokens end to end so that no product is spent on padding. Attention alone works on
@@ -34,7 +41,7 @@ export function buildEncoder(layers: Layers): void {
     return [key, value];
   });
   const memory = layers.linear(layers.finish(x, 'encoder'), ...projections.flat());
-  graph.node('Identity', [memory], {}, [graph.output('memory')]);
+  outputForCache(layers, memory, 'memory');
 }
 
 /**
@@ -71,7 +78,7 @@ function cacheReader({ graph, model }: Layers, cache: 'source' | 'target') {
  * step. The graph only reads it. Place 0 of each row holds zeros and stands for the current token: its score goes in
  * through the bias, and its value is added afterwards with the share of attention that place 0 was given.
  */
-export function buildDecoder(layers: Layers, embeddings: Tensor, outputBias: Float32Array): void {
+export function buildDecoder(layers: Layers, output: OutputLayer): void {
   const { graph, model } = layers;
   const readSource = cacheReader(layers, 'source');
   const readTarget = cacheReader(layers, 'target');
@@ -101,7 +108,7 @@ export function buildDecoder(layers: Layers, embeddings: Tensor, outputBias: Flo
     x = layers.feedForward(x, feedForward);
   }
 
-  const scores = layers.scores(layers.finish(x, 'decoder'), embeddings, outputBias);
-  graph.node('ArgMax', [scores], { axis: -1 }, [graph.output('next', 'BigInt64Array')]);
-  graph.node('Concat', added, { axis: -1 }, [graph.output('added')]);
+  const next = chooseTokens(layers, layers.finish(x, 'decoder'), output);
+  graph.node('Identity', [next], {}, [graph.output('next', 'Int32Array')]);
+  outputForCache(layers, graph.node('Concat', added, { axis: -1 }), 'added');
 }

@@ -4,6 +4,10 @@ import type { Checkpoint, Tensor } from './checkpoint';
 import type { Graph } from './onnx';
 import { balance, quantize, transpose } from './quantize';
 
+/** Swish and GELU dip to -0.28 at most, which this many levels reach on a scale that goes up to this peak or more. */
+const LEVELS_BELOW_ZERO = 32;
+const LEAST_PEAK = 2;
+
 function joined(parts: Float32Array[]): Float32Array {
   const all = new Float32Array(parts.reduce((sum, part) => sum + part.length, 0));
   parts.reduce((offset, part) => (all.set(part, offset), offset + part.length), 0);
@@ -19,24 +23,26 @@ export class Layers {
     private readonly precision: Precision,
   ) {}
 
-  /** `x` times a matrix that has one row for each output. */
-  private multiply(x: string, matrix: Tensor, bias?: Float32Array): string {
-    const { graph } = this;
+  /** A matrix in 8 bits with a column for each output, and the columns' scales. */
+  private rounded(matrix: Tensor): [values: string, scales: string] {
     const [outputs, inputs] = matrix.shape as [number, number];
-    if (this.precision === 'fp32') {
-      const y = graph.node('MatMul', [
-        x,
-        graph.constant(transpose(matrix.values, outputs), [inputs, outputs]),
-      ]);
-      return bias ? graph.node('Add', [y, graph.constant(bias)]) : y;
-    }
     const { values, scales } = quantize(matrix);
-    return graph.node('com.microsoft.DynamicQuantizeMatMul', [
-      x,
-      graph.constant(transpose(values, outputs), [inputs, outputs]),
-      graph.constant(scales),
-      ...(bias ? ['', graph.constant(bias)] : []),
-    ]);
+    return [this.graph.constant(transpose(values, outputs), [inputs, outputs]), this.graph.constant(scales)];
+  }
+
+  /** `x` times a matrix that has one row for each output. */
+  multiply(x: string, matrix: Tensor, bias?: Float32Array): string {
+    const { graph } = this;
+    if (this.precision === 'int8') {
+      const last = bias ? ['', graph.constant(bias)] : [];
+      return graph.node('com.microsoft.DynamicQuantizeMatMul', [x, ...this.rounded(matrix), ...last]);
+    }
+    const columns = graph.constant(transpose(matrix.values, matrix.shape[0]!), matrix.shape.toReversed());
+    return this.plus(graph.node('MatMul', [x, columns]), bias);
+  }
+
+  private plus(x: string, bias?: Float32Array): string {
+    return bias ? this.graph.node('Add', [x, this.graph.constant(bias)]) : x;
   }
 
   private biasOf(names: string[]): Float32Array | undefined {
@@ -53,17 +59,25 @@ export class Layers {
   }
 
   /**
-   * A linear layer for inputs whose size differs widely from token to token. Inputs are rounded to 8 bits on one scale
-   * for the whole batch, so each token is brought to the same size first.
+   * The activation and the linear layer after it. Activations differ widely in size from token to token, so each token
+   * is rounded to 8 bits on a scale of its own. Rounding cuts off what is below level 0, which is all that ReLU does.
    */
-  private levelledLinear(x: string, name: string): string {
+  private activatedLinear(x: string, name: string): string {
+    if (this.precision === 'fp32') return this.linear(this.activate(x), name);
     const { graph } = this;
-    const peak = graph.node('ReduceMax', [x, graph.integers(-1)]);
-    const size = graph.node('Max', [peak, graph.constant(Float32Array.of(1))]);
-    const levelled = this.multiply(graph.node('Div', [x, size]), this.weights.get(`${name}.weight`));
-    const y = graph.node('Mul', [levelled, size]);
-    const bias = this.biasOf([name]);
-    return bias ? graph.node('Add', [y, graph.constant(bias)]) : y;
+    const [active, zeroLevel] =
+      this.model.activation === 'relu' ? [x, 0] : [this.activate(x), LEVELS_BELOW_ZERO];
+    const peak = graph.node('ReduceMax', [active, graph.integers(-1)]);
+    const size = graph.node('Max', [peak, graph.constant(Float32Array.of(zeroLevel ? LEAST_PEAK : 1))]);
+    const scale = graph.node('Div', [size, graph.constant(Float32Array.of(255 - zeroLevel))]);
+    const scales = this.reshape(scale, -1);
+    const zero = graph.constant(Uint8Array.of(zeroLevel));
+    const zeros = graph.node('Expand', [zero, graph.node('Shape', [scales])]);
+    const levels = graph.node('QuantizeLinear', [active, scales, zeros], { axis: 0 });
+    const [weights, weightScales] = this.rounded(this.weights.get(`${name}.weight`));
+    const one = graph.constant(Float32Array.of(1));
+    const y = graph.node('com.microsoft.MatMulIntegerToFloat', [levels, weights, one, weightScales, zero]);
+    return this.plus(graph.node('Mul', [y, scale]), this.biasOf([name]));
   }
 
   private norm(x: string, name: string): string {
@@ -87,25 +101,20 @@ export class Layers {
   }
 
   feedForward(x: string, { norm, up, down }: LayerNames['feedForward']): string {
-    return this.residual(x, norm, (input) =>
-      this.levelledLinear(this.activate(this.linear(input, up)), down),
-    );
+    return this.residual(x, norm, (input) => this.activatedLinear(this.linear(input, up), down));
   }
 
   finish(x: string, side: Side): string {
     return this.model.normFirst ? this.norm(x, this.model.lastNorm(side)) : x;
   }
 
-  /** Each token's score, from the decoder's last state. */
-  scores(x: string, embeddings: Tensor, outputBias: Float32Array): string {
-    const { graph, model } = this;
+  /** The norm that the decoder's last state comes out of. */
+  get outputNorm(): { gains: Float32Array; offsets: Float32Array } {
+    const { model } = this;
     const lastLayer = model.layer('decoder', model.decoderLayers - 1);
     const norm = model.normFirst ? model.lastNorm('decoder') : lastLayer.feedForward.norm;
     const gains = this.weights.get(`${norm}.weight`).values;
-    const offsets = this.biasOf([norm]) ?? new Float32Array(model.width);
-    const { matrix, bias, factors } = balance(embeddings, outputBias, gains, offsets);
-    const centred = graph.node('Sub', [x, graph.constant(offsets)]);
-    return this.multiply(graph.node('Mul', [centred, graph.constant(factors)]), matrix, bias);
+    return { gains, offsets: this.biasOf([norm]) ?? new Float32Array(model.width) };
   }
 
   /** Cuts the last axis into query, key and value. */

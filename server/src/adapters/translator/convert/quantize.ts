@@ -28,16 +28,16 @@ export function quantize({ shape, values }: Tensor): Quantized {
 }
 
 /**
- * Rewrites an output layer to lose less to rounding, with the same winning token. Columns are centred, which moves all
- * scores alike. The inputs come from a norm with these `gains` and `offsets`: the offsets move into the bias, and an
- * input whose gain stands out is shrunk by its entry in `factors` while its column grows to match.
+ * Rewrites an output layer in place to lose less to rounding, with the same winning token. Columns are centred, which
+ * moves all scores alike. The inputs come from a norm with these `gains` and `offsets`: the offsets move into the
+ * bias, and an input whose gain stands out is to be shrunk by the factor returned for it, as its column grows to match.
  */
 export function balance(
   { shape, values }: Tensor,
   bias: Float32Array,
   gains: Float32Array,
   offsets: Float32Array,
-): { matrix: Tensor; bias: Float32Array; factors: Float32Array } {
+): Float32Array {
   const [rows, columns] = shape as [number, number];
   const means = new Float64Array(columns);
   const squares = new Float64Array(columns);
@@ -48,16 +48,16 @@ export function balance(
   const ratios = gains.map((gain, at) => Math.abs(gain) / (Math.sqrt(squares[at]! - means[at]! ** 2) || 1));
   const usual = ratios.toSorted()[columns >> 1]!;
   const factors = ratios.map((ratio) => (ratio > usual ? Math.sqrt(usual / ratio) : 1));
-  const balanced = new Float32Array(values.length);
-  const shifted = bias.map((sum, row) => {
+  for (let row = 0; row < rows; row++) {
+    let shift = 0;
     for (let at = 0, i = row * columns; at < columns; at++, i++) {
       const centred = values[i]! - means[at]!;
-      balanced[i] = centred / factors[at]!;
-      sum += centred * offsets[at]!;
+      values[i] = centred / factors[at]!;
+      shift += centred * offsets[at]!;
     }
-    return sum;
-  });
-  return { matrix: { shape, values: balanced }, bias: shifted, factors };
+    bias[row]! += shift;
+  }
+  return factors;
 }
 
 const TILE = 64;

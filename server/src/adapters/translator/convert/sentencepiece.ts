@@ -35,6 +35,8 @@ const m2mLanguages =
   hi hr ht hu hy id ig ilo is it ja jv ka kk km kn ko lb lg ln lo lt lv mg mk ml mn mr ms my ne nl no ns oc or pa pl ps
   pt ro ru sd si sk sl so sq sr ss su sv sw ta th tl tn tr uk ur uz vi wo xh yi yo zh zu`.split(/\s+/);
 
+const readModel = (file: Buffer): Model => modelType.decode(file) as unknown as Model;
+
 const unigramModel = (pieces: Piece[]): object => ({
   type: 'Unigram',
   unk_id: pieces.length,
@@ -61,7 +63,7 @@ function piecesById(json: string): string[] {
 }
 
 export function buildVocabulary(family: Family, sentencePiece: Buffer, ids?: string): VocabularyFile {
-  const { pieces, trainer, normalizer } = modelType.decode(sentencePiece) as unknown as Model;
+  const { pieces, trainer, normalizer } = readModel(sentencePiece);
   // Without the control pieces, a cue that spells out `</s>` is text like any other.
   const ordinary = pieces.filter(({ kind }) => kind === NORMAL_PIECE || kind === USER_PIECE);
   const rules = Buffer.from(normalizer.rules).toString('base64');
@@ -85,4 +87,16 @@ export function buildVocabulary(family: Family, sentencePiece: Buffer, ids?: str
       ...(family === 'm2m_100' ? m2mLanguages.map((code) => `__${code}__`) : []),
     ],
   };
+}
+
+/**
+ * The tokens that a Marian model may write. Its table joins the pieces of both sides, and it was never taught to write
+ * those that only source text is cut into, some two in five. Nor did it have a padding token when it was trained.
+ */
+export function writableIds(pieces: string[], sourceModel: Buffer, targetModel: Buffer): number[] {
+  const textsOf = (file: Buffer): Set<string> => new Set(readModel(file).pieces.map((piece) => piece.text));
+  const [source, target] = [textsOf(sourceModel), textsOf(targetModel)];
+  return pieces.flatMap((piece, id) =>
+    piece === '<pad>' || (source.has(piece) && !target.has(piece)) ? [] : id,
+  );
 }

@@ -10,6 +10,12 @@ export interface Row {
   output: number[];
 }
 
+const closedPort = new MessageChannel().port1;
+closedPort.close();
+
+/** Frees a graph's output at once. Left to the collector, these set off a full collection every few steps. */
+const discard = ({ buffer }: Float32Array): void => closedPort.postMessage(null, [buffer as ArrayBuffer]);
+
 /**
  * Greedy decoding of many sentences at once, for every family of model. Each row is at its own position, so a finished
  * row's place goes to the next sentence and the batch stays full.
@@ -45,6 +51,7 @@ export class Batch<R extends Row> {
       this.target.reset(at, 1);
       first += row.source.length;
     }
+    discard(memory);
   }
 
   /** Takes out the rows that `isOver` picks, and returns them. */
@@ -77,5 +84,6 @@ export class Batch<R extends Row> {
       this.target.append(at, added, at, 1);
       if (++slot.position >= slot.row.forced.length) slot.row.output.push(next[at]!);
     });
+    discard(added);
   }
 }

@@ -1,7 +1,7 @@
 import { Tensor } from 'onnxruntime-node';
 import type { Shape } from '../manifest';
 
-const FIRST_CAPACITY = 64;
+const FIRST_CAPACITY = 96;
 
 /**
  * The keys and values of the sentences in a batch: a plane for each layer's keys and one for its values, laid out by
@@ -52,19 +52,17 @@ export class Cache {
     this.lengths[row] = kept;
   }
 
-  /** Adds `count` tokens to a row, from a graph's output that has all the planes of one token side by side. */
+  /** Adds `count` tokens to a row, from a graph's output that is laid out by plane, head and token. */
   append(row: number, tokens: Float32Array, first: number, count: number): void {
     const length = this.lengths[row]!;
-    if (length + count > this.capacity) this.grow(Math.max(length + count, 2 * this.capacity));
+    if (length + count > this.capacity) this.grow(Math.max(length + count, Math.ceil(1.5 * this.capacity)));
     const { heads, headSize } = this.shape;
-    const tokenSize = this.planes.length * heads * headSize;
-    let column = first * tokenSize;
+    const stride = tokens.length / (this.planes.length * heads);
+    let from = first * headSize;
     for (const plane of this.planes) {
-      for (let head = 0; head < heads; head++, column += headSize) {
-        let to = ((row * heads + head) * this.capacity + length) * headSize;
-        for (let token = 0, from = column; token < count; token++, from += tokenSize, to += headSize) {
-          for (let i = 0; i < headSize; i++) plane[to + i] = tokens[from + i]!;
-        }
+      for (let head = 0; head < heads; head++, from += stride) {
+        const to = ((row * heads + head) * this.capacity + length) * headSize;
+        plane.set(tokens.subarray(from, from + count * headSize), to);
       }
     }
     this.lengths[row] = length + count;

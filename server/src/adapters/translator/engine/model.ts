@@ -87,7 +87,7 @@ export class Model {
   async step(
     tokens: Placed[],
     caches: Record<string, Tensor>,
-  ): Promise<{ next: number[]; added: Float32Array }> {
+  ): Promise<{ next: Int32Array; added: Float32Array }> {
     const { width, heads, decoderBias } = this.manifest;
     const places = Math.max(...tokens.map((token) => token.position)) + 1;
     const dims: [number, number, number, number] = [tokens.length, heads, 1, places];
@@ -98,7 +98,7 @@ export class Model {
       bias: new Tensor(bias, dims),
       ownPlace: new Tensor(new Float32Array(places).fill(1, 0, 1)),
     });
-    return { next: Array.from(next!.data as BigInt64Array, Number), added: added!.data as Float32Array };
+    return { next: next!.data as Int32Array, added: added!.data as Float32Array };
   }
 
   async release(): Promise<void> {

@@ -81,11 +81,13 @@ export class ModelStore {
     await mkdir(work, { recursive: true });
     const config = await download(configFile, work, signal);
     const names = vocabularyFiles[architectureOf(await readFile(config, 'utf8')).family];
-    const pieces = await download(await find(names.pieces), work, signal);
-    const ids = names.ids && (await download(await find(names.ids), work, signal));
+    const get = async (name: string): Promise<string> => download(await find(name), work, signal);
+    const pieces = await get(names.pieces);
+    const targetPieces = names.targetPieces && (await get(names.targetPieces));
+    const ids = names.ids && (await get(names.ids));
     const weightsFile = await find('model.safetensors', 'pytorch_model.bin');
     const weights = await download(weightsFile, work, signal, (held) => onShare(held / weightsFile.size));
-    return { commit: revision, from: { config, pieces, ids, weights } };
+    return { commit: revision, from: { config, pieces, targetPieces, ids, weights } };
   }
 
   private async convert(conversion: Conversion): Promise<void> {
