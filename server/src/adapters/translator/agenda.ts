@@ -6,6 +6,10 @@ import { cueText, share } from './text/share';
 /** The sentences at a playhead that are urgent: this many at most, within this much of the video. */
 const URGENT_SENTENCES = 3;
 const URGENT_MS = 10_000;
+/** One that is already in the long queue will usually be back in time, so it is urgent only when this close. */
+const URGENT_AGAIN_MS = 4000;
+/** This much of the video after a playhead is translated in its order. */
+const NEAR_MS = 120_000;
 const SENTENCES_BETWEEN_PAUSES = 1000;
 
 export interface Item {
@@ -23,8 +27,8 @@ export class Agenda {
   /** Each unfinished cue's parts, in order. */
   private readonly parts = new Map<number, Part[]>();
   private readonly translated = new Set<Part>();
-  /** For each place that a search began at, how far it found nothing waiting. */
-  private readonly skips = new Map<number, number>();
+  /** Those that may still be waiting, the longest last. */
+  private byLength: Item[] = [];
 
   private constructor(private readonly cues: Cue[]) {}
 
@@ -43,6 +47,7 @@ export class Agenda {
       const count = agenda.items.push({ text: textOf(sentence), sentence, startMs, endMs, state });
       if (count % SENTENCES_BETWEEN_PAUSES === 0) await setImmediate();
     }
+    agenda.byLength = agenda.items.toSorted((a, b) => b.text.length - a.text.length).reverse();
     return agenda;
   }
 
@@ -66,31 +71,45 @@ export class Agenda {
     return playheads.flatMap((atMs) => {
       const place = this.placeAt(atMs);
       const near = this.items.slice(place, place + URGENT_SENTENCES);
-      const urgent = near.filter(
-        ({ startMs, state }) => startMs <= atMs + URGENT_MS && (state === 'waiting' || state === 'started'),
+      const urgent = near.filter(({ startMs, state }) =>
+        state === 'started'
+          ? startMs <= atMs + URGENT_AGAIN_MS
+          : state === 'waiting' && startMs <= atMs + URGENT_MS,
       );
       for (const item of urgent) item.state = 'hurried';
       return urgent;
     });
   }
 
-  private nextWaiting(from: number): Item | undefined {
-    let place = this.skips.get(from) ?? from;
-    while (place < this.items.length && this.items[place]!.state !== 'waiting') place++;
-    this.skips.set(from, place);
-    return this.items[place];
+  private *waitingNear(atMs: number): Generator<Item, undefined> {
+    for (let place = this.placeAt(atMs); place < this.items.length; place++) {
+      const item = this.items[place]!;
+      if (item.startMs > atMs + NEAR_MS) return;
+      if (item.state === 'waiting') yield item;
+    }
   }
 
-  /** Up to `count` more sentences: onward from each playhead in turn, and then from the start. */
+  private *inTurn(playheads: number[]): Generator<Item> {
+    const turns = playheads.map((atMs) => this.waitingNear(atMs));
+    for (let near; (near = turns.shift());) {
+      const { value } = near.next();
+      if (!value) continue;
+      turns.push(near);
+      yield value;
+    }
+    for (let item; (item = this.byLength.pop());) if (item.state === 'waiting') yield item;
+  }
+
+  /**
+   * Up to `count` more sentences: those near each playhead in turn, and then the longest first. Sentences of one length
+   * are encoded with little padding, and a job that ends on its short ones keeps its batches full to the end.
+   */
   takeNext(playheads: number[], count: number): Item[] {
-    const starts = playheads.map((atMs) => this.placeAt(atMs));
     const taken: Item[] = [];
-    while (taken.length < count) {
-      const ahead = starts.filter((start) => this.nextWaiting(start));
-      const item = this.nextWaiting(ahead[taken.length % ahead.length] ?? 0);
-      if (!item) break;
+    if (count <= 0) return taken;
+    for (const item of this.inTurn(playheads)) {
       item.state = 'started';
-      taken.push(item);
+      if (taken.push(item) >= count) break;
     }
     return taken;
   }

@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 import type { Config } from '../../config';
 import { MINUTE } from '../clock';
 import { Agenda, type Item } from './agenda';
-import type { EngineOptions } from './engine/messages';
+import { type EngineOptions, MOST_BULK_ROWS } from './engine/messages';
 import { EnginePool } from './engine/pool';
 import { ModelStore } from './models/store';
 import type { Hop, Routing } from './routing';
@@ -15,7 +15,7 @@ import type { Task, Translator } from './translator';
 /** How often a job hands over its finished cues and looks at the playheads. */
 const TICK_MS = 200;
 /** A job's sentences in each process at once: enough to fill a batch, few enough that jobs take turns. */
-const WINDOW = 80;
+const WINDOW = 1.5 * MOST_BULK_ROWS;
 /** Twice what a process takes with two of the largest models. */
 const BYTES_PER_CORE = 4e9;
 

@@ -5,6 +5,11 @@ import type { EngineOptions, Output, Reply, Request, ToEngine } from './messages
 /** A sentence fails once the engine has died this often while it waited. */
 const MOST_CRASHES = 3;
 
+/** An urgent sentence shares its steps with few others, so it takes about this many times as much of the core. */
+const URGENT_COST = 6;
+
+const costOf = ({ text, urgent }: Request): number => text.length * (urgent ? URGENT_COST : 1);
+
 interface Pending {
   request: Request;
   signal: AbortSignal;
@@ -18,8 +23,10 @@ interface Pending {
  * first sentence, starts again if it dies, and ends when idle, which gives all its memory back.
  */
 export class Engine {
-  /** The characters that it has yet to translate. */
+  /** The work that it has yet to do, in characters of a long job. */
   backlog = 0;
+  /** How many of its sentences are urgent. */
+  urgent = 0;
   /** The models that it has been given since it started. */
   readonly folders = new Set<string>();
   private readonly pending = new Map<number, Pending>();
@@ -40,7 +47,7 @@ export class Engine {
     this.watched.add(signal);
     clearTimeout(this.idleTimer);
     const request = { ...sentence, id: ++this.lastId };
-    this.backlog += request.text.length;
+    this.count(request, 1);
     this.folders.add(request.folder);
     return new Promise((resolve, reject) => {
       this.pending.set(request.id, { request, signal, crashes: 0, resolve, reject });
@@ -55,6 +62,11 @@ export class Engine {
     this.folders.clear();
     child?.process.kill('SIGKILL');
     await child?.ended;
+  }
+
+  private count(request: Request, sign: 1 | -1): void {
+    this.backlog += sign * costOf(request);
+    if (request.urgent) this.urgent += sign;
   }
 
   private enqueue(request: Request): void {
@@ -74,7 +86,7 @@ export class Engine {
 
   private take(id: number): Pending | undefined {
     const pending = this.pending.get(id);
-    this.backlog -= pending?.request.text.length ?? 0;
+    if (pending) this.count(pending.request, -1);
     if (this.pending.delete(id) && this.pending.size === 0) {
       this.idleTimer = setTimeout(() => void this.stop(), this.options.idleMs).unref();
     }

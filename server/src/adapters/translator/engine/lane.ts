@@ -5,7 +5,7 @@ import type { Model } from './model';
 import { MAX_TOKENS } from './positions';
 
 /** The encoder takes this many sentences at a time: enough to be efficient, few enough to let urgent work in. */
-const GROUP = 8;
+const GROUP = 4;
 /** A script that the vocabulary spells letter by letter takes several tokens for each of the source. */
 const outputLimit = (source: number[]): number => Math.min(MAX_TOKENS, 6 * source.length + 24);
 

@@ -1,5 +1,9 @@
 import type { Hop } from '../routing';
 
+/** How many sentences of each priority a process decodes at once with one model. */
+export const URGENT_ROWS = 8;
+export const MOST_BULK_ROWS = 96;
+
 export type Prompt = Pick<Hop, 'token' | 'sourceToken' | 'prefix'>;
 
 /** One sentence for one model. */

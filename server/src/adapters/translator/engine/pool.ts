@@ -1,12 +1,24 @@
 import type { Logger } from 'pino';
 import { Engine } from './client';
-import type { EngineOptions, Output, Request } from './messages';
+import { type EngineOptions, type Output, type Request, URGENT_ROWS } from './messages';
 
 /** A model is loaded into one more process only when those that have it are this many characters behind. */
 const BACKLOG_TO_SPREAD = 2000;
 
-const leastBusy = (engines: Engine[]): Engine | undefined =>
-  engines.toSorted((a, b) => a.backlog - b.backlog)[0];
+type Load = Pick<Engine, 'backlog' | 'urgent' | 'folders'>;
+
+/** The engine that should take a sentence. Urgent ones ride together, as a few rows take no longer than one. */
+export function chooseEngine<E extends Load>(
+  engines: E[],
+  { folder, urgent }: Pick<Request, 'folder' | 'urgent'>,
+): E {
+  const leastBusyFirst = engines.toSorted((a, b) => a.backlog - b.backlog);
+  const warm = leastBusyFirst.filter((engine) => engine.folders.has(folder));
+  const chosen = urgent
+    ? (warm.find((engine) => engine.urgent > 0 && engine.urgent < URGENT_ROWS) ?? warm[0])
+    : warm.find((engine) => engine.backlog < BACKLOG_TO_SPREAD);
+  return chosen ?? leastBusyFirst[0]!;
+}
 
 /**
  * One process for each core. Threads that share a product wait for each other many times a token, so they crawl as soon
@@ -20,9 +32,7 @@ export class EnginePool {
   }
 
   run(sentence: Omit<Request, 'id'>, signal: AbortSignal): Promise<Output> {
-    const warm = leastBusy(this.engines.filter((engine) => engine.folders.has(sentence.folder)));
-    const stays = warm && (sentence.urgent || warm.backlog < BACKLOG_TO_SPREAD);
-    return (stays ? warm : leastBusy(this.engines)!).run(sentence, signal);
+    return chooseEngine(this.engines, sentence).run(sentence, signal);
   }
 
   async stop(): Promise<void> {

@@ -1,13 +1,11 @@
 import { Lane } from './lane';
-import type { EngineOptions, Reply, ToEngine } from './messages';
+import { type EngineOptions, MOST_BULK_ROWS, type Reply, type ToEngine, URGENT_ROWS } from './messages';
 import { Model } from './model';
 
-const URGENT_ROWS = 8;
-
-/** As many rows as keep the caches to a few hundred megabytes. Past 48, the products get no faster. */
+/** A step reads every weight however few rows it has, so there are as many as keep the caches to about 400 MB. */
 function bulkRows({ manifest }: Model): number {
   const floatsPerToken = manifest.decoderLayers * manifest.heads * manifest.headSize;
-  return Math.max(24, Math.min(48, Math.floor(200_000 / floatsPerToken)));
+  return Math.max(32, Math.min(MOST_BULK_ROWS, Math.floor(300_000 / floatsPerToken)));
 }
 
 interface Station {
