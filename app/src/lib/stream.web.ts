@@ -40,7 +40,9 @@ function openWithHls(Player: typeof Hls, element: HTMLVideoElement, source: Sour
     abrEwmaDefaultEstimate: bandwidth,
     // Our segments need no conversion, so a worker would only delay the start.
     enableWorker: false,
+    // A minute ahead, or up to two where that takes few bytes, as it does on a poor network.
     maxBufferLength: 60,
+    maxBufferSize: 4_000_000,
     maxMaxBufferLength: 120,
     backBufferLength: 90,
     // Every request goes by the newest link, so a renewal does not interrupt playback.
