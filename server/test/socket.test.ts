@@ -3,7 +3,8 @@ import { authRoutes } from '@vlm/contract/auth';
 import { chatRoutes } from '@vlm/contract/chat';
 import { courseRoutes } from '@vlm/contract/courses';
 import { closeUnauthorized } from '@vlm/contract/socket';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import * as authQueries from '../src/features/auth/queries';
 import { sendMessage } from '../src/features/chat/service';
 import { Client, PASSWORD } from './support/client';
 import { changeSettings, say, startThread } from './support/discussion';
@@ -114,20 +115,13 @@ test("signing out closes that sign-in's sockets, and not the user's others", asy
 
 test('a sign-out that passes a socket while it is being let in still closes it', async () => {
   const student = await server.admin.addPerson('student');
-  const { ctx } = server;
-  const { db } = ctx;
-  ctx.db = db.withPlugin({
-    transformQuery: ({ node }) => node,
-    async transformResult({ result }) {
-      if (!result.rows[0]?.signInId) return result;
-      ctx.db = db;
-      await student.call(authRoutes.signOut, { body: { refreshToken: student.session!.refreshToken } });
-      return result;
-    },
+  const { findCaller } = authQueries;
+  vi.spyOn(authQueries, 'findCaller').mockImplementationOnce(async (db, signInId) => {
+    const caller = await findCaller(db, signInId);
+    await student.call(authRoutes.signOut, { body: { refreshToken: student.session!.refreshToken } });
+    return caller;
   });
-  const { closed, send, next } = await student.connect();
-  send({ type: 'ping' });
-  expect(await Promise.race([closed, next('pong')])).toBe(4401);
+  expect(await (await student.connect()).closed).toBe(closeUnauthorized);
 });
 
 test('a notification reaches its user without a room; changes reach only the room', async () => {
