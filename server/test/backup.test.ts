@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { cp, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileRoutes } from '@vlm/contract/files';
+import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { backUp } from '../src/commands/backup';
 import { withExistingDatabase } from '../src/commands/database';
@@ -28,6 +29,17 @@ async function newBackup() {
 
 test('a restore gives back every row and object, the sign-ins, and a half-finished upload', () =>
   expectRoundTrip(server));
+
+test('a restored database has the indexes of the saved one', async () => {
+  const config = await emptyConfig();
+  await restore(config, await newBackup());
+  const query = config.DATABASE_URL
+    ? sql`select indexdef from pg_indexes where schemaname = current_schema() order by 1`
+    : sql`select name, sql from sqlite_master where type = 'index' order by 1`;
+  const { rows: saved } = await query.execute(server.ctx.db);
+  expect(JSON.stringify(saved)).toContain('enrolmentsByName');
+  expect((await withExistingDatabase(config, (db) => query.execute(db))).rows).toEqual(saved);
+});
 
 test('a backup made while files come and go has the bytes of every file that it lists', async () => {
   const ids = [];

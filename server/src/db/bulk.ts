@@ -64,21 +64,30 @@ export async function insertAll(
   return count;
 }
 
+/** Statements that take something out of the schema, and put it back. */
+interface Detour {
+  drop: string;
+  add: string;
+}
+
+const foreignKeysOnPostgres = sql<Detour>`select
+    format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
+    format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
+  from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace`;
+
+/** An index is built from sorted rows much faster than it is kept up through inserts in random order. */
+const indexesOnSqlite = sql<Detour>`select format('drop index "%w"', name) as "drop", sql as "add"
+  from sqlite_master where type = 'index' and sql is not null order by rowid`;
+
 /** Empties every table and lets `fill` insert rows in any order, in one transaction. References are checked at its end. */
 export function replaceRows(db: Db, fill: (tx: Db) => Promise<void>): Promise<void> {
   return db.transaction().execute(async (tx) => {
     for (const table of await tableNames(tx)) await untyped(tx).deleteFrom(table).execute();
-    if (!isPostgres(tx)) {
-      await sql`pragma defer_foreign_keys = on`.execute(tx);
-      return fill(tx);
-    }
-    const { rows: keys } = await sql<{ drop: string; add: string }>`select
-        format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
-        format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
-      from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace`.execute(tx);
-    for (const key of keys) await sql.raw(key.drop).execute(tx);
+    if (!isPostgres(tx)) await sql`pragma defer_foreign_keys = on`.execute(tx);
+    const { rows: detours } = await (isPostgres(tx) ? foreignKeysOnPostgres : indexesOnSqlite).execute(tx);
+    for (const { drop } of detours) await sql.raw(drop).execute(tx);
     await fill(tx);
-    for (const key of keys) await sql.raw(key.add).execute(tx);
-    await sql`analyze`.execute(tx);
+    for (const { add } of detours) await sql.raw(add).execute(tx);
+    if (isPostgres(tx)) await sql`analyze`.execute(tx);
   });
 }
