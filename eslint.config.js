@@ -15,7 +15,7 @@ const appOrder = ['navigation', 'screens', 'hooks', 'contexts', 'services', 'lib
 // Screens name the routes they open, so the route types are open to every layer.
 const appAbove = (name) => `${folders(...appOrder.slice(0, appOrder.indexOf(name)))}(?!routes$)`;
 const appMessage = `Imports run one way: ${appOrder.join(' → ')}.`;
-const otherFeaturesInsides = '^\\.\\./[^./]+/(queries|routes|jobs)$';
+const otherFeaturesInsides = '^\\.\\./[^./]+/(.*queries|routes|jobs)$';
 const featureMessage = 'A feature uses another only through its service.';
 
 export default ts.config(
@@ -78,7 +78,7 @@ export default ts.config(
     ['server/src/features/*/{routes,jobs}.ts'],
     `${featureMessage} Routes and jobs reach the database through a service.`,
     otherFeaturesInsides,
-    '^\\./queries$',
+    '^\\./.*queries$',
     '^kysely$',
   ),
 );
