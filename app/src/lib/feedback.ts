@@ -5,12 +5,17 @@ import { registerUserService } from './userData';
 export interface Snack {
   text: string;
   action?: { label: string; onPress(): void };
+  /** When it goes, however many screens it has been shown on. */
+  until: number;
 }
+
+const SNACK_MS = 6000;
 
 export const snackStore = createStore<Snack | null>(null);
 
 /** Shows a short message at the foot of whichever screen is in front. */
-export const showSnack = (text: string, action?: Snack['action']): void => snackStore.set({ text, action });
+export const showSnack = (text: string, action?: Snack['action']): void =>
+  snackStore.set({ text, action, until: Date.now() + SNACK_MS });
 
 export const showError = (error: unknown): void => showSnack(messageOf(error));
 

@@ -7,8 +7,8 @@ import { useIsSignedIn } from '../contexts/session';
 import { useMarkSeen } from '../hooks/notifications';
 import { NotificationBanner } from '../screens/parts/NotificationBanner';
 
-/** Where a banner would only repeat the screen, or a stray tap on it would cost quiz time. */
-const undisturbed = ['Notifications', 'Upload', 'QuizTaking'];
+/** Where a banner would only repeat the screen, cover a lecture, or cost quiz time at a stray tap. */
+const undisturbed = ['Notifications', 'Upload', 'Player', 'QuizTaking'];
 
 function Notices(): ReactElement | null {
   const { name, params = {} } = useRoute();

@@ -17,9 +17,9 @@ export function Feedback(): ReactElement {
     <>
       {snack && (
         <Snackbar
-          key={snack.text}
+          key={snack.until}
           visible
-          duration={6000}
+          duration={snack.until - Date.now()}
           action={snack.action}
           onDismiss={dismiss}
           wrapperStyle={styles.place}
@@ -52,7 +52,7 @@ export function Feedback(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Clear of a tab bar or a pinned button.
-  place: { bottom: 72, alignItems: 'center' },
+  // Clear of a pinned button, and of the chat's composer above the tab bar.
+  place: { bottom: 124, alignItems: 'center' },
   snack: { width: '92%', maxWidth: sizes.dialog, borderRadius: radius.sm },
 });

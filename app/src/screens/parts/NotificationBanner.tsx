@@ -6,17 +6,19 @@ import { NotificationRow } from '../../components/NotificationRow';
 import { IconButton } from '../../components/ui';
 import { notificationText as text } from '../../constants/notifications';
 import { useOpenNotification } from '../../hooks/notifications';
+import { firstOfBurst } from '../../lib/bursts';
 import { shadows, sizes, space } from '../../lib/tokens';
 import { pushChannel } from '../../services/push';
 
 const SHOWN_MS = 6000;
+const isFirst = firstOfBurst();
 
 /** Shows a notification for a moment as it arrives. */
 export function NotificationBanner(): ReactElement | null {
   const [shown, setShown] = useState<Notification>();
   const open = useOpenNotification();
   const { top } = useSafeAreaInsets();
-  useEffect(() => pushChannel.onNotification(setShown), []);
+  useEffect(() => pushChannel.onNotification((one) => isFirst(one) && setShown(one)), []);
   useEffect(() => {
     if (!shown) return;
     AccessibilityInfo.announceForAccessibility(`${text.kind(shown)}: ${shown.title}`);
