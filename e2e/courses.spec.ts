@@ -51,7 +51,7 @@ test('acceptance 2: a granted course appears without signing out, and a revoked 
   await page.getByRole('button', { name: 'Change enrolment: Noor Haddad' }).click();
   await review(page, 'enrolment-menu');
   await page.getByRole('button', { name: 'Revoke enrolment' }).click();
-  await expect(student.getByText('That course is no longer available.')).toBeVisible();
+  await expect(student.getByText('That course was removed, or you are not enrolled in it.')).toBeVisible();
   await expect(student.getByText('must grant access')).toBeVisible();
   await expect.poll(stored).not.toContain(course.id);
 });

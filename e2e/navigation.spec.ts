@@ -59,7 +59,7 @@ test("a link to what is gone, or is not the user's, leads somewhere and says why
 }) => {
   const page = await open(room.student, `courses/${crypto.randomUUID()}/chat`);
   const myCourses = page.getByRole('heading', { name: 'My Courses' });
-  await expect(seen(page, 'That course is no longer available.')).toBeVisible();
+  await expect(seen(page, 'That course was removed, or you are not enrolled in it.')).toBeVisible();
   await expect(myCourses).toBeVisible();
   // With the list of courses on the device, two requests race to find that the course is gone.
   await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain('Plant Biology');

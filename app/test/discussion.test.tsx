@@ -165,6 +165,7 @@ test("a note from the player has its time filled in, and a time that isn't one i
   type('Time in the video', '1:10');
   fireEvent.press(screen.getByRole('radio', { name: 'Course' }));
   await press('Save');
+  await screen.findByText('Added to your notes.');
   await waitFor(() => expect(server.calls(noteRoutes.save)).toHaveLength(1));
   expect(server.calls(noteRoutes.save)[0].body).toEqual({
     courseId,
@@ -193,7 +194,7 @@ test('an edit keeps the base that it was opened on, though the note changes mean
 test("someone else's note does not open in the editor", async () => {
   server.on(noteRoutes.get, note);
   await renderScreen(NoteEditorScreen, { params: { courseId, noteId: note.id }, course });
-  await screen.findByText('Only its owner can edit a note.');
+  await screen.findByText('Only its owner can edit a note');
 });
 
 test("a tap on a note's time plays from there", async () => {

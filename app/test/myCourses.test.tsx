@@ -12,10 +12,11 @@ test('a user with no enrolment sees the empty state, and a grant fills the list'
   await screen.findByText('No courses yet — your institution must grant access.');
   expect(screen.queryByText('New course')).toBeNull();
 
-  const course = aCourse({ unreadCount: 2 });
+  const course = aCourse({ unreadCount: 2, category: 'other' });
   server.on(courseRoutes.list, { items: [course] });
   act(() => server.emit({ type: 'changed', courseId: course.id, topic: 'course' }));
   await screen.findByText('2 unread');
+  expect(screen.queryByText('Other')).toBeNull();
   fireEvent.press(screen.getByText(course.name));
   expect(currentRoute()).toMatchObject({ name: 'CourseHome', params: { courseId: course.id } });
 });

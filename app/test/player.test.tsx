@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { subtitleRoutes } from '@vlm/contract/subtitles';
 import { videoRoutes } from '@vlm/contract/videos';
 import { lockAsync } from 'expo-screen-orientation';
 import { userKey } from '../src/lib/userData';
@@ -7,6 +8,7 @@ import { PlayerScreen } from '../src/screens/PlayerScreen';
 import { VideosScreen } from '../src/screens/VideosScreen';
 import { Audio, nativeVideo } from './support/av';
 import { aCourse, refusal, renderScreen, server } from './support/render';
+import { aTrack, overlay } from './support/subtitles';
 
 const course = aCourse();
 const video = {
@@ -36,9 +38,9 @@ const expectSeek = (positionMillis) =>
     seekMillisToleranceAfter: 0,
   });
 
-async function watch(params = {}) {
+async function watch(params = {}, fields = {}) {
   nativeVideo.props = undefined;
-  server.on(videoRoutes.get, video);
+  server.on(videoRoutes.get, { ...video, ...fields });
   server.on(videoRoutes.saveProgress);
   const view = await renderScreen(PlayerScreen, { params: { videoId: video.id, ...params }, course });
   await waitFor(() => expect(nativeVideo.props).toBeDefined());
@@ -77,6 +79,16 @@ test('after a fault it takes a new link and keeps the position', async () => {
   await waitFor(() => expect(nativeVideo.props.source.uri).toContain('/second/'));
   await report({ positionMillis: 0 });
   expectSeek(90_000);
+});
+
+test('subtitles give way to words on the picture', async () => {
+  server.on(subtitleRoutes.cues, { items: [{ index: 0, startMs: 0, endMs: 601_000, text: 'Always here' }] });
+  await watch({}, { tracks: [aTrack('en')] });
+  await waitFor(() => expect(overlay()).toEqual(['Always here']));
+  await report({ positionMillis: 65_000, isPlaying: true });
+  await report({ positionMillis: 600_000, didJustFinish: true });
+  await screen.findByText('Watch again');
+  expect(overlay()).toEqual([]);
 });
 
 test('a saved copy never starts playback, so a failed request cannot overwrite the place', async () => {

@@ -76,18 +76,20 @@ test.each([
   expect(lastBody(quizRoutes.update).questions).toEqual(expected);
 });
 
-test('a release says first what it will end', async () => {
+test('a release says first what it will end, and leads on to the grades', async () => {
   let quiz = aQuiz(course.id, taught({ inProgress: 2, submitted: 1 }));
   server.on(quizRoutes.get, () => quiz);
   server.on(attemptRoutes.list, { items: [{ ...anAttempt(course.id), displayName: 'Student One' }] });
   server.on(quizRoutes.release, () => (quiz = { ...quiz, state: 'released' }));
-  await renderScreen(QuizScreen, { course, params: { quizId: quiz.id } });
+  const { currentRoute } = await renderScreen(QuizScreen, { course, params: { quizId: quiz.id } });
   await screen.findByText('Student One');
   expect(screen.queryByText('Delete quiz')).toBeNull();
   await press('Release results');
   await screen.findByText(/This ends 2 attempts in progress.*1 attempt will have no score/);
   await press('Release');
   await screen.findByText('Released');
+  await press('Open Grades');
+  expect(currentRoute()).toMatchObject({ name: 'CourseHome', params: { screen: 'Grades' } });
 });
 
 test('marking goes from one answer to the next, and refuses more than the question is worth', async () => {

@@ -67,4 +67,6 @@ test('length is counted after folding, and no hits say what to try', async () =>
   type('光合');
   await screen.findByText('No matches');
   expect(server.calls(subtitleRoutes.search).map(({ query }) => query.q)).toEqual(['光合']);
+  act(() => preferences.update({ subtitles: { ...preferences.get().subtitles, lang: 'de' } }));
+  await screen.findByText(/German is searched only in videos that already have it/);
 });

@@ -71,9 +71,10 @@ test('a question that is open when the sign-in ends is answered with no', async 
   expect(screen.queryByText('Delete it?')).toBeNull();
 });
 
-test('setup sends the code of its link', async () => {
+test('setup offers Sign-in, and sends the code of its link', async () => {
   await openApp('vlm://app/setup?code=secret', { user: null });
   server.on(authRoutes.setup, aSession());
+  await screen.findByText('I already have a password');
   await type('Institution name', 'Example College');
   await type('Your name', 'First Admin');
   await type('E-mail address', 'admin@example.edu');
@@ -96,7 +97,7 @@ test('Course Home follows a toggle, and closes when access ends', async () => {
   await waitFor(() => expect([...rows.values()].join()).toContain(course.id));
 
   act(() => server.emit({ type: 'changed', courseId: course.id, topic: 'course', revoked: true }));
-  await screen.findByText('That course is no longer available.');
+  await screen.findByText('That course was removed, or you are not enrolled in it.');
   await waitFor(() => expect([...rows.values()].join()).not.toContain(course.id));
 });
 

@@ -1,7 +1,7 @@
 import type { Category, ListedCourse } from '@vlm/contract/courses';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { categoryNames, courseText } from '../constants/courses';
+import { courseText, subjectOf } from '../constants/courses';
 import { space } from '../lib/tokens';
 import { Badge, Card, Icon, IconDisc, type IconName, Inline, Text, useRoom } from './ui';
 
@@ -35,6 +35,7 @@ interface Props {
 
 export function CourseCard({ course, teaching, onPress }: Props): ReactElement {
   const { narrow } = useRoom();
+  const subject = subjectOf(course);
   return (
     <Card onPress={onPress}>
       <Inline gap="ms">
@@ -51,7 +52,7 @@ export function CourseCard({ course, teaching, onPress }: Props): ReactElement {
       <Inline wrap style={styles.facts}>
         {course.unreadCount > 0 && <Badge tone="solid" label={courseText.unread(course.unreadCount)} />}
         <Fact icon="play-circle-outline">{courseText.videos(course.videoCount)}</Fact>
-        <Fact icon="pricetag-outline">{categoryNames[course.category]}</Fact>
+        {!!subject && <Fact icon="pricetag-outline">{subject}</Fact>}
         {teaching && <Badge tone="info" label={courseText.teaching} />}
       </Inline>
     </Card>

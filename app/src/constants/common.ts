@@ -16,7 +16,7 @@ export const commonText = {
   offlineHint: 'This will load when the connection is back.',
   errorTitle: 'This could not be loaded',
   goneTitle: 'This is not available',
-  goneHint: 'It was removed, or you no longer have access to it.',
+  goneHint: 'It was removed, or you do not have access to it.',
   failed: 'Something went wrong. Try again.',
   unreachable: 'The server cannot be reached. Check your connection and try again.',
   proxyLimit: "The server's proxy refused a request of this size. Tell your administrator.",

@@ -12,13 +12,17 @@ export const categoryNames: Record<Category, string> = {
   other: 'Other',
 };
 
+/** The category, where it says something about the course. */
+export const subjectOf = ({ category }: { category: Category }): string | undefined =>
+  category === 'other' ? undefined : categoryNames[category];
+
 export const courseText = {
   myCourses: 'My Courses',
   greeting: (name: string): string => `Hello, ${embed(name)}`,
   noCourses: 'No courses yet — your institution must grant access.',
   noCoursesHint: 'A course appears here as soon as you are enrolled.',
   firstCourse: 'No courses yet',
-  firstCourseHint: 'Create a course, then invite people under Members and enrol them.',
+  firstCourseHint: 'Create a course, then invite people or import a roster from its people page.',
   newCourse: 'New course',
   members: 'Members',
   more: 'Administration',
@@ -32,7 +36,7 @@ export const courseText = {
   teaching: 'Teaching',
   videos: (count: number): string => formatCount(count, 'video'),
   unread: (count: number): string => `${count} unread`,
-  lost: 'That course is no longer available.',
+  lost: 'That course was removed, or you are not enrolled in it.',
   tabs: {
     Videos: 'Videos',
     Chat: 'Chat',

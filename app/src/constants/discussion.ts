@@ -68,7 +68,7 @@ export const noteText = {
     action: 'Delete',
     danger: true,
   },
-  notYours: 'Only its owner can edit a note.',
+  notYours: 'Only its owner can edit a note',
   title: 'Title',
   body: 'Body',
   bodyHint: 'Markdown works: **bold**, *italic*, # heading, - list, [link](https://…).',
@@ -86,6 +86,7 @@ export const noteText = {
   shared: 'Shared',
   play: 'Play',
   playFrom: (clock: string): string => `Play from ${clock}`,
+  added: 'Added to your notes.',
   queued: 'Saved on this device. It is sent when you are back online.',
   keptBoth: (title: string): string =>
     `This note was also edited elsewhere. Your text is kept as “${embed(title)}”.`,

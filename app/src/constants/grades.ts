@@ -22,7 +22,7 @@ export const gradeText = {
   noItems: 'No grade items yet',
   noItemsHint: 'Add one to enter scores. A published quiz gets its own.',
   noStudents: 'No students yet',
-  noStudentsHint: 'Students appear here once they are enrolled.',
+  noStudentsHint: 'Students appear here once an admin enrols them.',
   earlier: 'Earlier items',
   later: 'Later items',
   range: (first: number, last: number, count: number): string => `${first}–${last} of ${count}`,

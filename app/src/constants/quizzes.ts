@@ -68,7 +68,8 @@ export const quizText = {
     graded,
   }: Record<'inProgress' | 'submitted' | 'graded', number>): string =>
     `${inProgress} in progress · ${submitted} to mark · ${graded} graded`,
-  postNext: "To count in the course total, post this quiz's item on the Grades tab.",
+  toGrades: 'Open Grades',
+  postNext: 'It counts in course totals while it is posted under Grades.',
   askPublish: (isPast: boolean) =>
     ({
       title: 'Publish this quiz?',
@@ -149,6 +150,7 @@ export const resultText = {
 
   marking: 'Marking',
   unmarked: 'To mark',
+  mark: 'Mark',
   marked: 'Marked',
   noneUnmarked: 'Nothing to mark',
   noneUnmarkedHint: 'Short answers appear here when their attempt is submitted. A blank one earns 0.',

@@ -19,8 +19,9 @@ export const signInText = {
   redeem: 'Set password and sign in',
   usePassword: 'I already have a password',
   openInApp: 'Open in the phone app',
+  signedInHeading: 'Welcome back',
   alreadySignedIn: (email: string): string =>
-    `You are signed in as ${email}. Sign out to use this invitation.`,
+    `You are signed in as ${email}. If this link is a new invitation or a password reset, sign out first.`,
   toCourses: 'Go to My Courses',
 
   setupHeading: 'Set up your institution',

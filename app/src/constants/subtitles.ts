@@ -37,12 +37,14 @@ export const subtitleText = {
   tooLong: `A search can have up to ${limits.searchMax} characters`,
   noHits: 'No matches',
   noHitsHint: 'Try fewer or other words. Videos without subtitles are not searched.',
+  noHitsIn: (name: string): string =>
+    `Try fewer words, or the lecture's own language. ${name} is searched only in videos that already have it.`,
   hits: (count: number): string => formatCount(count, 'match', 'matches'),
   cut: `Showing the first ${limits.searchHits} matches. Add a word to narrow the search.`,
 } as const;
 
 export const trackText = {
-  instructorsOnly: "Only the course's instructors can change subtitles.",
+  instructorsOnly: "Only the course's instructors can change subtitles",
   emptyHint: 'Add a WebVTT or SRT file, so that students can read, search and translate this lecture.',
   add: 'Add subtitles',
   another: 'Another file',

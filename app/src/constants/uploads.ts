@@ -9,8 +9,8 @@ export const uploadText = {
   title: 'Upload media',
   introTitle: 'Add lectures',
   intro:
-    'Choose videos or sound recordings of up to 2 GB each. Choose their WebVTT or SRT subtitle files with them: each goes with the video of the same name.',
-  instructorsOnly: "Only the course's instructors can upload.",
+    'Choose videos or sound recordings of up to 2\u00a0GB each. Choose their WebVTT or SRT subtitle files with them: each goes with the video of the same name.',
+  instructorsOnly: "Only the course's instructors can upload",
   choose: 'Choose files',
   chooseMore: 'Add more files',
   offline: 'Uploads need a connection. You can upload when you are back online.',

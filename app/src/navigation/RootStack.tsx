@@ -1,5 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useEffect, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState, Spinner } from '../components/ui';
 import { commonText } from '../constants/common';
 import { courseText } from '../constants/courses';
@@ -62,7 +63,12 @@ function SignedIn(): ReactElement {
   const { role } = useSession().user;
   const { screens, retry } = useSignedInScreens();
   if (screens) return <Navigation isSignedIn screens={screens(role)} />;
-  if (!retry) return <Spinner />;
+  if (!retry)
+    return (
+      <View style={styles.starting}>
+        <Spinner />
+      </View>
+    );
   return (
     <EmptyState
       icon="alert-circle-outline"
@@ -76,3 +82,5 @@ function SignedIn(): ReactElement {
 export function RootStack(): ReactElement {
   return useIsSignedIn() ? <SignedIn /> : <Navigation isSignedIn={false} screens={signedOutScreens} />;
 }
+
+const styles = StyleSheet.create({ starting: { flex: 1, justifyContent: 'center' } });

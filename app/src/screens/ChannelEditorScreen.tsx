@@ -13,9 +13,9 @@ import {
   Card,
   ChoiceGroup,
   Dialog,
-  EmptyState,
   Field,
   Input,
+  Locked,
   Notice,
   QueryStatus,
   Screen,
@@ -187,11 +187,7 @@ export function ChannelEditorScreen({ navigation, route }: ScreenProps<'ChannelE
     return <ChannelForm course={query.data} navigation={navigation} />;
   return (
     <Screen modal title={courseText.editChannel}>
-      {query.data || !courseId ? (
-        <EmptyState icon="lock-closed-outline" title={text.notAllowed} />
-      ) : (
-        <QueryStatus query={query} />
-      )}
+      {query.data || !courseId ? <Locked reason={text.notAllowed} /> : <QueryStatus query={query} />}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import type { Course } from '@vlm/contract/courses';
 import { describeLanguage } from '@vlm/contract/languages';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Badge, Dialog, IconButton, Inline, QueryView, Screen, Text } from '../components/ui';
-import { categoryNames, courseText as text } from '../constants/courses';
+import { categoryNames, courseText as text, subjectOf } from '../constants/courses';
 import { useSession } from '../contexts/session';
 import { useCourse } from '../hooks/courses';
 import { LatestAnnouncements } from './parts/LatestAnnouncements';
@@ -53,7 +53,7 @@ export function CourseHomeScreen({ courseId, children }: Props): ReactElement {
   return (
     <Screen
       title={query.data?.name ?? text.course}
-      subtitle={query.data && categoryNames[query.data.category]}
+      subtitle={query.data && subjectOf(query.data)}
       actions={actions || (query.data && <About course={query.data} />)}
       toBottomEdge
     >

@@ -63,7 +63,7 @@ function Redeem({ navigation, route }: ScreenProps<'Invite'>): ReactElement {
 function AlreadySignedIn({ navigation }: ScreenProps<'Invite'>): ReactElement {
   const { user } = useSession();
   return (
-    <Welcome heading={text.inviteHeading}>
+    <Welcome heading={text.signedInHeading}>
       <Notice text={text.alreadySignedIn(user.email)} />
       <Button label={text.toCourses} onPress={() => navigation.popTo('MyCourses')} />
     </Welcome>

@@ -2,7 +2,7 @@ import { attemptRoutes, type Quiz, type ShortAnswer } from '@vlm/contract/quizze
 import { type ReactElement, useState } from 'react';
 import { ScoreDialog } from '../components/grades/ScoreDialog';
 import { AnswerReview } from '../components/quizzes/QuestionResult';
-import { List, QueryView, Row, Screen, Tabs, Text } from '../components/ui';
+import { Badge, List, QueryView, Row, Screen, Tabs, Text } from '../components/ui';
 import { quizText, resultText as text } from '../constants/quizzes';
 import { useRouteMutation } from '../hooks/api';
 import { useCourse } from '../hooks/courses';
@@ -44,9 +44,11 @@ function Answers({ quiz }: { quiz: Quiz }): ReactElement {
             title={answer.displayName}
             subtitle={text.answerOf(positionOf(answer) + 1, answer.attemptNumber)}
             value={
-              answer.points === null
-                ? undefined
-                : quizText.outOf(answer.points, questions[positionOf(answer)]?.points ?? 0)
+              answer.points === null ? (
+                <Badge tone="info" icon="create-outline" label={text.mark} />
+              ) : (
+                quizText.outOf(answer.points, questions[positionOf(answer)]?.points ?? 0)
+              )
             }
             onPress={() => setOpen(answer)}
           >

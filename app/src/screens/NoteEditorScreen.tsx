@@ -7,8 +7,8 @@ import { z } from 'zod';
 import {
   Button,
   ChoiceGroup,
-  EmptyState,
   Field,
+  Locked,
   Notice,
   PickerField,
   QueryStatus,
@@ -88,6 +88,8 @@ function NoteForm({ route, navigation, note }: Props & { note?: Note }): ReactEl
   const save = handleSubmit((fields) =>
     saveNote(courseId, note, { ...fields, videoTitle: titles.get(video.value) ?? null }).then(() => {
       if (!online) showSnack(text.queued);
+      // The player, which this returns to, shows no notes.
+      else if (route.params.videoId) showSnack(text.added);
       leave(navigation.goBack);
     }, showError),
   );
@@ -150,11 +152,7 @@ function ExistingNote({ noteId, ...props }: Props & { noteId: string }): ReactEl
   if (opened?.ownerId === user.id) return <NoteForm {...props} note={opened} />;
   return (
     <Screen modal title={text.edit} home={{ courseId, tab: 'Notes' }}>
-      {opened ? (
-        <EmptyState icon="lock-closed-outline" title={text.notYours} />
-      ) : (
-        <QueryStatus query={query} />
-      )}
+      {opened ? <Locked reason={text.notYours} /> : <QueryStatus query={query} />}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { Controller, useFieldArray } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { DateTimeField } from '../components/quizzes/DateTimeField';
 import { QuestionEditor } from '../components/quizzes/QuestionEditor';
-import { Button, Card, EmptyState, Field, Inline, Notice, QueryStatus, Screen, Text } from '../components/ui';
+import { Button, Card, Field, Inline, Locked, Notice, QueryStatus, Screen, Text } from '../components/ui';
 import { commonText } from '../constants/common';
 import { quizText, resultText, editorText as text } from '../constants/quizzes';
 import { useOnline } from '../contexts/connection';
@@ -141,7 +141,7 @@ export function QuizEditorScreen({ route }: ScreenProps<'QuizEditor'>): ReactEle
   return (
     <Screen modal title={quizId ? quizText.editQuiz : quizText.newQuiz} home={{ courseId, tab: 'Quizzes' }}>
       {role === 'student' ? (
-        <EmptyState icon="lock-closed-outline" title={text.notAllowed} />
+        <Locked reason={text.notAllowed} />
       ) : (
         <QueryStatus query={role ? query : course} />
       )}

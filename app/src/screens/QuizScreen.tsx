@@ -12,7 +12,7 @@ import { cacheAttempt, cacheQuiz, quizReads, useAttempts, useQuiz, useServerTime
 import { confirm, type Question } from '../lib/feedback';
 import { isStarted } from '../lib/quizForm';
 import { phaseOf } from '../lib/quizPhase';
-import type { ScreenProps } from '../navigation/routes';
+import type { CourseTab, ScreenProps } from '../navigation/routes';
 
 function ForStudent({ quiz }: { quiz: Quiz }): ReactElement {
   const navigation = useNavigation();
@@ -67,9 +67,11 @@ function Controls({ quiz, now }: { quiz: Quiz; now: number }): ReactElement {
   const publish = useRouteMutation(quizRoutes.publish, options);
   const close = useRouteMutation(quizRoutes.close, options);
   const release = useRouteMutation(quizRoutes.release, options);
+  const leaveTo = (screen: CourseTab): void =>
+    navigation.dispatch(StackActions.popTo('CourseHome', { courseId, screen }));
   const remove = useRouteMutation(quizRoutes.remove, {
     refresh: quizReads,
-    onSuccess: () => navigation.dispatch(StackActions.popTo('CourseHome', { courseId, screen: 'Quizzes' })),
+    onSuccess: () => leaveTo('Quizzes'),
   });
 
   const run = (write: typeof remove | typeof publish, question?: Question) => ({
@@ -94,6 +96,7 @@ function Controls({ quiz, now }: { quiz: Quiz; now: number }): ReactElement {
             {...run(release, text.askRelease(counts?.inProgress ?? 0, counts?.submitted ?? 0))}
           />
         )}
+        {state === 'released' && <Button compact label={text.toGrades} onPress={() => leaveTo('Grades')} />}
         {state === 'published' && <Button {...minor} label={text.close} {...run(close, text.askClose)} />}
         {state === 'closed' && !isPast && <Button {...minor} label={text.reopen} {...run(publish)} />}
         {hasShort && isStarted(quiz) && (

@@ -47,9 +47,7 @@ export function SetupScreen({ navigation, route }: ScreenProps<'Setup'>): ReactE
       />
       <Notice tone="danger" text={setup.error?.message} />
       <Button label={text.create} loading={setup.isPending} onPress={submit} />
-      {setup.isError && (
-        <Button kind="text" compact label={text.usePassword} onPress={() => navigation.popTo('SignIn')} />
-      )}
+      <Button kind="text" compact label={text.usePassword} onPress={() => navigation.popTo('SignIn')} />
     </Welcome>
   );
 }

@@ -11,6 +11,7 @@ import {
   Card,
   EmptyState,
   Inline,
+  Locked,
   Menu,
   Notice,
   Page,
@@ -172,11 +173,7 @@ export function SubtitlesScreen({ route }: ScreenProps<'Subtitles'>): ReactEleme
         {(detail) => (
           <QueryView query={course}>
             {({ myRole }) =>
-              myRole === 'student' ? (
-                <EmptyState icon="lock-closed-outline" title={text.instructorsOnly} />
-              ) : (
-                <Tracks video={detail} />
-              )
+              myRole === 'student' ? <Locked reason={text.instructorsOnly} /> : <Tracks video={detail} />
             }
           </QueryView>
         )}

@@ -2,7 +2,7 @@ import type { Course } from '@vlm/contract/courses';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { LanguageField } from '../components/LanguageField';
-import { Button, Card, Inline, Notice, QueryView, Screen, Text } from '../components/ui';
+import { Button, Card, Inline, Locked, Notice, QueryView, Screen, Text } from '../components/ui';
 import { LecturePlan } from '../components/videos/LecturePlan';
 import { uploadText as text } from '../constants/uploads';
 import { useOnline } from '../contexts/connection';
@@ -45,7 +45,7 @@ function Uploads({ course }: { course: Course }): ReactElement {
     clearRefusal();
   }
 
-  if (course.myRole !== 'instructor') return <Notice tone="warning" text={text.instructorsOnly} />;
+  if (course.myRole !== 'instructor') return <Locked reason={text.instructorsOnly} />;
   return (
     <>
       <Card title={text.introTitle}>

@@ -6,7 +6,6 @@ import { preparePlayer } from '../components/player/VideoSurface';
 import { Button, Column, IconButton, List, Menu, SearchBox, useRoom } from '../components/ui';
 import { ContinueCard } from '../components/videos/ContinueCard';
 import { VideoRow } from '../components/videos/VideoRow';
-import { commonText } from '../constants/common';
 import { videoText as text } from '../constants/player';
 import { subtitleText } from '../constants/subtitles';
 import { useCourse } from '../hooks/courses';
@@ -84,13 +83,7 @@ export function VideosScreen({ courseId }: TabProps): ReactElement {
         <View style={styles.fill}>
           <SearchBox
             label={subtitleText.searchCourse}
-            placeholder={
-              narrow
-                ? commonText.search
-                : teaches
-                  ? subtitleText.searchCourseShort
-                  : subtitleText.searchCourse
-            }
+            placeholder={teaches ? subtitleText.searchCourseShort : undefined}
             value={typed}
             onChangeText={setTyped}
           />
@@ -113,5 +106,11 @@ export function VideosScreen({ courseId }: TabProps): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingTop: space.md },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
 });

@@ -67,8 +67,9 @@ export function Stage({ video, subtitles, folded, onSaver, ...controls }: Props)
   const [idle, setIdle] = useIdle(fullScreen && playing && !dragging && !screenReader);
   const mouse = useRef(false);
   const hasPicture = video.qualities.length > 0;
+  const curtainSpeaks = playback.ended || (playback.trouble ?? 'loading') !== 'loading';
   // In large type, the curtain's words do not fit on the picture.
-  const needsHeight = narrow && (playback.ended || (playback.trouble ?? 'loading') !== 'loading');
+  const needsHeight = narrow && curtainSpeaks;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
 
   function onPointer({ nativeEvent }: PointerEvent): void {
@@ -109,11 +110,13 @@ export function Stage({ video, subtitles, folded, onSaver, ...controls }: Props)
           onResponderRelease={onTap}
           style={[StyleSheet.absoluteFill, idle && styles.noCursor]}
         />
-        <SubtitleOverlay
-          subtitles={subtitles}
-          clock={clock}
-          bottom={fullScreen && !idle ? barHeight + space.sm : 0}
-        />
+        {!curtainSpeaks && (
+          <SubtitleOverlay
+            subtitles={subtitles}
+            clock={clock}
+            bottom={fullScreen && !idle ? barHeight + space.sm : 0}
+          />
+        )}
         <Curtain {...{ playback, hasPicture, onNext, onSaver }} nextTitle={video.next?.title} />
       </View>
       {fullScreen && (

@@ -29,6 +29,11 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
   );
 }
 
+/** In place of a screen that a link reaches, but that is not this user's to use. */
+export const Locked = ({ reason }: { reason: string }): ReactElement => (
+  <EmptyState icon="lock-closed-outline" title={reason} />
+);
+
 const styles = StyleSheet.create({
   empty: {
     alignItems: 'center',

@@ -12,6 +12,7 @@ import { commonText } from '../../constants/common';
 import { colors, radius, sizes, space, typography } from '../../lib/tokens';
 import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
+import { useRoom } from './room';
 import { Text } from './Text';
 
 interface Labels {
@@ -119,6 +120,7 @@ export function Field<In extends FieldValues, Out>({
 export function SearchBox(
   props: InputProps & { value: string; onChangeText(text: string): void },
 ): ReactElement {
+  const { narrow } = useRoom();
   const clear = (
     <IconButton
       icon="close-circle"
@@ -131,12 +133,12 @@ export function SearchBox(
     <Input
       hideLabel
       icon="search"
-      placeholder={props.label}
       enterKeyHint="search"
       autoCapitalize="none"
       autoCorrect={false}
       trailing={props.value !== '' && clear}
       {...props}
+      placeholder={narrow ? commonText.search : (props.placeholder ?? props.label)}
     />
   );
 }

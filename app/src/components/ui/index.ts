@@ -3,7 +3,7 @@ export { Button, IconButton } from './Button';
 export { Card } from './Card';
 export { Choice, ChoiceGroup, type Option, SwitchRow } from './Choice';
 export { Dialog, Sheet } from './Dialog';
-export { EmptyState } from './EmptyState';
+export { EmptyState, Locked } from './EmptyState';
 export { FormDialog } from './FormDialog';
 export { Icon, IconDisc, type IconName } from './Icon';
 export { Field, Input, Labelled, SearchBox } from './Input';

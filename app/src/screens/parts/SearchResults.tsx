@@ -85,7 +85,11 @@ export function SearchResults({ courseId, typed, q }: Props): ReactElement {
       header={summary}
       gap="xs"
       renderItem={renderHit}
-      empty={{ icon: 'search', title: text.noHits, message: text.noHitsHint }}
+      empty={{
+        icon: 'search',
+        title: text.noHits,
+        message: lang ? text.noHitsIn(languageName(lang)) : text.noHitsHint,
+      }}
     />
   );
 }
