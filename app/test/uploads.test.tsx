@@ -142,6 +142,14 @@ test('cancelling asks, then tells the server', async () => {
   expect(screen.queryByText('cells.mp4')).toBeNull();
 });
 
+test('the slides of a whole folder are left out in one sentence', async () => {
+  await renderScreen(UploadScreen, { params, course });
+  const slides = Buffer.from('%PDF');
+  await choose('Choose files', { 'a.pdf': slides, 'b.pdf': slides, 'c.pptx': slides, 'cells.mp4': lecture });
+  await screen.findByText('a.pdf and 2 others are not video or subtitle files, so they were left out.');
+  expect(screen.getByRole('button', { name: 'Upload 1 lecture' })).toBeOnTheScreen();
+});
+
 test('a file over the limit is refused before any request, and uploads are blocked offline', async () => {
   await renderScreen(UploadScreen, { params, course });
   await choose('Choose files', { 'huge.mp4': { length: limits.fileBytes + 1 } });

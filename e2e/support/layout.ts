@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 export const layoutFaults = (page: Page): Promise<string[]> =>
   page.evaluate(() => {
     const faults = new Set<string>();
+    const pen = document.createElement('canvas').getContext('2d')!;
     const front = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
     for (const node of front.querySelectorAll<HTMLElement>('[dir], [role], input, textarea')) {
       const style = getComputedStyle(node);
@@ -22,6 +23,11 @@ export const layoutFaults = (page: Page): Promise<string[]> =>
       const wraps = box.height > 1.9 * parseFloat(style.lineHeight);
       if (isText && words.length > 3 && box.width < 2.5 * em && (wraps || (overflows && shortened)))
         report('squeezed');
+
+      if (node instanceof HTMLInputElement && !node.value) {
+        pen.font = style.font;
+        if (pen.measureText(node.placeholder).width > node.clientWidth) report('placeholder cut off');
+      }
 
       let scrolls = false;
       for (let parent = node.parentElement; parent; parent = parent.parentElement) {

@@ -22,7 +22,10 @@ export const uploadText = {
   unpaired: 'No video goes with this file, so it will not be uploaded.',
   tooLarge: (name: string, limit: number): string =>
     `${name} is larger than the limit of ${formatBytes(limit)}, so it was left out.`,
-  notALecture: (name: string): string => `${name} is not a video or subtitle file, so it was left out.`,
+  notLectures: (name: string, others: number): string =>
+    others === 0
+      ? `${name} is not a video or subtitle file, so it was left out.`
+      : `${name} and ${formatCount(others, 'other')} are not video or subtitle files, so they were left out.`,
   unreadable: (name: string): string =>
     `${name} can no longer be read. It may have been moved or changed. Cancel, and choose it again.`,
   sending: 'Uploading',

@@ -79,6 +79,8 @@ export function usePagedQuery<R extends Route>(route: R, ...[input]: Input<R, Re
   return { ...result, items } as unknown as PagedQuery<R>;
 }
 
+export type RouteMutation<R extends Route> = UseMutationResult<ReplyOf<R>, Error, CallOf<R>>;
+
 interface WriteOptions<R extends Route> {
   /** The routes whose queries this write outdates. */
   refresh?: Route[];
@@ -91,7 +93,7 @@ interface WriteOptions<R extends Route> {
 export function useRouteMutation<R extends Route>(
   route: R,
   { refresh = [], quiet, onSuccess }: WriteOptions<R> = {},
-): UseMutationResult<ReplyOf<R>, Error, CallOf<R>> {
+): RouteMutation<R> {
   return useMutation({
     mutationFn: (input: CallOf<R>) => callAny<ReplyOf<R>>(route, input),
     onSuccess: (reply, input) => onSuccess?.(reply, input),

@@ -3,16 +3,16 @@ import { mediaTypes, writeSubtitles } from '@vlm/contract/subtitle-files';
 import { type Cue, type SubtitleFormat, subtitleRoutes, type Track } from '@vlm/contract/subtitles';
 import { type VideoDetail, videoRoutes } from '@vlm/contract/videos';
 import { useEffect, useState } from 'react';
-import { videoText } from '../constants/player';
 import { trackText as text } from '../constants/subtitles';
 import { messageOf } from '../lib/errors';
-import { confirm, showError, showSnack } from '../lib/feedback';
+import { confirm, showError } from '../lib/feedback';
 import { call } from '../lib/http';
 import { languageInName } from '../lib/pairing';
 import { type PickedFile, pickFiles } from '../lib/pickFiles';
 import { saveFile } from '../lib/saveFile';
 import { readPicked } from '../services/transfer';
 import { useRouteMutation } from './api';
+import { useVideoRetry } from './videos';
 
 export interface TrackEditing {
   /** A file that is picked and not yet sent. `lang` is empty until it is known. */
@@ -44,10 +44,7 @@ export function useTrackEditing(video: VideoDetail): TrackEditing {
   const refresh = [videoRoutes.get, videoRoutes.list];
   const put = useRouteMutation(subtitleRoutes.put, { refresh, quiet: true });
   const removal = useRouteMutation(subtitleRoutes.remove, { refresh, onSuccess: () => setSaved(undefined) });
-  const retrial = useRouteMutation(videoRoutes.retry, {
-    refresh,
-    onSuccess: () => showSnack(videoText.retried),
-  });
+  const retrial = useVideoRetry();
   const retry = (): void => retrial.mutate({ params: { id } });
 
   const picked = draft?.file;

@@ -16,10 +16,15 @@ export const useUploads = (courseId: string, kind: UploadKind): UploadTask[] =>
 const notALecture =
   /^\._|\.(pdf|docx?|pptx?|xlsx?|od[pst]|key|txt|md|csv|json|html?|zip|png|jpe?g|heic|ini|db|DS_Store)$/i;
 
-function refusalOf(file: PickedFile, kind: UploadKind): string | undefined {
-  if (kind === 'video' && notALecture.test(file.name)) return uploadText.notALecture(file.name);
-  const limit = kind === 'video' && isSubtitles(file) ? limits.subtitleBytes : limits.fileBytes;
-  return file.size > limit ? uploadText.tooLarge(file.name, limit) : undefined;
+/** The files of a pick that cannot be uploaded, and why. */
+function refusalsOf(files: PickedFile[], kind: UploadKind): { refused: PickedFile[]; reasons: string[] } {
+  const strays = files.filter(({ name }) => kind === 'video' && notALecture.test(name));
+  const limitOf = (file: PickedFile): number =>
+    kind === 'video' && isSubtitles(file) ? limits.subtitleBytes : limits.fileBytes;
+  const large = files.filter((file) => !strays.includes(file) && file.size > limitOf(file));
+  const reasons = large.map((file) => uploadText.tooLarge(file.name, limitOf(file)));
+  if (strays[0]) reasons.push(uploadText.notLectures(strays[0].name, strays.length - 1));
+  return { refused: [...strays, ...large], reasons };
 }
 
 interface Picking {
@@ -41,9 +46,9 @@ export function useFilePicker(
     try {
       // No filter by type: systems disagree on the types of .mkv, .ts and .srt, and would hide them.
       const files = supplyFiles(courseId, await pickFiles({ multiple: true }));
-      const refused = files.filter((file) => refusalOf(file, kind));
+      const { refused, reasons } = refusalsOf(files, kind);
       for (const file of refused) file.release();
-      setRefusal(refused.map((file) => refusalOf(file, kind)).join('\n'));
+      setRefusal(reasons.join('\n'));
       onPicked(files.filter((file) => !refused.includes(file)));
     } catch (error) {
       setRefusal(messageOf(error));

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { type Video, videoRoutes } from '@vlm/contract/videos';
 import { videoText as text } from '../constants/player';
-import { confirm, showSnack } from '../lib/feedback';
+import { confirm } from '../lib/feedback';
 import { forgetUploads } from '../services/uploader';
 import { useRouteMutation } from './api';
+import { useVideoRetry } from './videos';
 
 export interface VideoActions {
   open(video: Video): void;
@@ -20,7 +21,7 @@ const refresh = [videoRoutes.list];
 export function useVideoActions(): VideoActions {
   const navigation = useNavigation();
   const update = useRouteMutation(videoRoutes.update, { refresh });
-  const retry = useRouteMutation(videoRoutes.retry, { refresh, onSuccess: () => showSnack(text.retried) });
+  const retry = useVideoRetry();
   const remove = useRouteMutation(videoRoutes.remove, {
     refresh,
     onSuccess: (_, { params }) => forgetUploads(({ id }) => id === params.id),

@@ -2,14 +2,23 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { type VideoDetail, videoRoutes } from '@vlm/contract/videos';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { videoText } from '../constants/player';
+import { showSnack } from '../lib/feedback';
 import { serverNow } from '../lib/http';
 import type { PlaybackClock } from '../lib/playbackClock';
 import { refreshRoutes } from '../lib/queries';
 import { saveProgress } from '../services/watchProgress';
-import { type PagedQuery, usePagedQuery, useRouteQuery } from './api';
+import { type PagedQuery, type RouteMutation, usePagedQuery, useRouteMutation, useRouteQuery } from './api';
 
 export const useVideos = (courseId: string): PagedQuery<typeof videoRoutes.list> =>
   usePagedQuery(videoRoutes.list, { params: { id: courseId }, topic: 'videos' });
+
+/** Sends a failed video to be processed again. */
+export const useVideoRetry = (): RouteMutation<typeof videoRoutes.retry> =>
+  useRouteMutation(videoRoutes.retry, {
+    refresh: [videoRoutes.get, videoRoutes.list],
+    onSuccess: () => showSnack(videoText.retried),
+  });
 
 const DAY_MS = 86_400_000;
 

@@ -1,10 +1,9 @@
 import { subtitleFormat, type Track } from '@vlm/contract/subtitles';
 import { type VideoDetail, videoRoutes } from '@vlm/contract/videos';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { LanguageField } from '../components/LanguageField';
-import { CueRow } from '../components/subtitles/CueRow';
-import { CueText } from '../components/subtitles/CueText';
+import { FirstCues } from '../components/subtitles/FirstCues';
 import {
   Badge,
   Button,
@@ -66,18 +65,11 @@ function Draft({ video, editing }: Parts): ReactElement {
   );
 }
 
-/** The first cues show whether the file's letters were read right. */
 function Saved({ lang, cueCount, firstCues }: NonNullable<TrackEditing['saved']>): ReactElement {
   return (
     <Card>
       <Notice tone="success" text={text.saved(languageName(lang), cueCount)} />
-      <View>
-        {firstCues.map((cue) => (
-          <CueRow key={cue.index} startMs={cue.startMs} style={styles.cue}>
-            <CueText text={cue.text} lang={lang} numberOfLines={3} />
-          </CueRow>
-        ))}
-      </View>
+      <FirstCues cues={firstCues} lang={lang} />
       <Text variant="small" color="muted">
         {text.check}
       </Text>
@@ -185,5 +177,4 @@ export function SubtitlesScreen({ route }: ScreenProps<'Subtitles'>): ReactEleme
 const styles = StyleSheet.create({
   buttons: { justifyContent: 'flex-end' },
   centred: { justifyContent: 'center', marginTop: -space.xxl },
-  cue: { minHeight: 0, paddingVertical: space.xs },
 });

@@ -26,7 +26,7 @@ export interface UploadTask extends NewTask<FileRecord>, Progress {
   /** `needsFiles`: the app restarted, and can no longer read what was picked. */
   state: 'waiting' | 'sending' | 'reconnecting' | 'needsFiles' | 'failed' | 'sent';
   error?: string;
-  tracks: { name: string; cueCount: number; firstCues: Cue[] }[];
+  tracks: { name: string; lang: string; cueCount: number; firstCues: Cue[] }[];
 }
 
 const RECONNECT_MS = 3000;
@@ -77,7 +77,7 @@ async function sendSubtitles({ id, subtitles }: UploadTask, signal: AbortSignal)
     );
     update(id, (task) => ({
       subtitles: task.subtitles.slice(1),
-      tracks: track ? [...task.tracks, { ...track, name: file.name }] : task.tracks,
+      tracks: track ? [...task.tracks, { ...track, lang, name: file.name }] : task.tracks,
     }));
     release(file);
   }

@@ -1,12 +1,12 @@
 import type { Video } from '@vlm/contract/videos';
 import { type ReactElement, useEffect } from 'react';
+import { FirstCues } from '../../components/subtitles/FirstCues';
 import { Button, Card, Notice, ProgressBar, Stack, Text } from '../../components/ui';
 import { VideoFailure } from '../../components/videos/VideoFailure';
 import { uploadText as text } from '../../constants/uploads';
 import { useUploads } from '../../hooks/uploads';
 import { useVideoActions, type VideoActions } from '../../hooks/videoActions';
 import { useVideos } from '../../hooks/videos';
-import { formatClock } from '../../lib/format';
 import type { UploadTask } from '../../services/uploader';
 import { UploadCard } from './UploadCard';
 
@@ -29,18 +29,13 @@ function Outcome({ video, actions }: Pick<Upload, 'video'> & { actions: VideoAct
   return <ProgressBar value={done} label={text.processing} detail={`${Math.floor(done * 100)}%`} />;
 }
 
-/** The first cues show whether a subtitle file's letters were read right. */
-function FirstCues({ name, cueCount, firstCues }: UploadTask['tracks'][number]): ReactElement {
+function SentTrack({ name, lang, cueCount, firstCues }: UploadTask['tracks'][number]): ReactElement {
   return (
     <Stack gap="xs">
       <Text variant="caption" color="muted">
         {text.track(name, cueCount)}
       </Text>
-      {firstCues.slice(0, 2).map((cue) => (
-        <Text key={cue.index} variant="small" numberOfLines={2}>
-          {formatClock(cue.startMs / 1000)} {cue.text}
-        </Text>
-      ))}
+      <FirstCues cues={firstCues.slice(0, 2)} lang={lang} />
     </Stack>
   );
 }
@@ -76,7 +71,7 @@ export function LectureUploads(props: { courseId: string; onChooseAgain(): void 
       {[...new Set([...failed, ...uploads])].map(({ task, video }) => (
         <UploadCard key={task.id} {...{ task, onChooseAgain }}>
           {task.state === 'sent' && <Outcome {...{ video, actions }} />}
-          {video?.state !== 'failed' && task.tracks.map((track) => <FirstCues key={track.name} {...track} />)}
+          {video?.state !== 'failed' && task.tracks.map((track) => <SentTrack key={track.name} {...track} />)}
         </UploadCard>
       ))}
     </>
