@@ -150,7 +150,7 @@ test('an instructor writes, publishes, marks and releases a quiz', async ({ room
   await press(page, 'Back');
   await press(page, 'Release results');
   await agree(page, 'Release');
-  await expect(page.getByText(/post this quiz's item/)).toBeVisible();
+  await expect(page.getByText(/while it is posted under Grades/)).toBeVisible();
   expect((await room.student.call(attemptRoutes.get, { params: attempt })).score).toBe(6);
   await press(page, 'Back');
   await expect(page.getByRole('button', { name: /Leaves.*Released/ })).toBeVisible();
