@@ -9,8 +9,8 @@ export const uploadText = {
   title: 'Upload media',
   introTitle: 'Add lectures',
   intro:
-    'Choose videos or sound recordings of up to 2 GB each. Choose their WebVTT or SRT subtitle files with them: each goes with the video of the same name.',
-  instructorsOnly: "Only the course's instructors can upload.",
+    'Choose videos or sound recordings of up to 2\u00a0GB each. Choose their WebVTT or SRT subtitle files with them: each goes with the video of the same name.',
+  instructorsOnly: "Only the course's instructors can upload",
   choose: 'Choose files',
   chooseMore: 'Add more files',
   offline: 'Uploads need a connection. You can upload when you are back online.',
@@ -22,7 +22,10 @@ export const uploadText = {
   unpaired: 'No video goes with this file, so it will not be uploaded.',
   tooLarge: (name: string, limit: number): string =>
     `${name} is larger than the limit of ${formatBytes(limit)}, so it was left out.`,
-  notALecture: (name: string): string => `${name} is not a video or subtitle file, so it was left out.`,
+  notLectures: (name: string, others: number): string =>
+    others === 0
+      ? `${name} is not a video or subtitle file, so it was left out.`
+      : `${name} and ${formatCount(others, 'other')} are not video or subtitle files, so they were left out.`,
   unreadable: (name: string): string =>
     `${name} can no longer be read. It may have been moved or changed. Cancel, and choose it again.`,
   sending: 'Uploading',
