@@ -87,10 +87,12 @@ test.for(files.filter(([, want]) => want.cues))('the subtitles inside %s are use
 });
 
 test.for(files.filter(([, want]) => want.state === 'failed'))(
-  '%s fails with its cause',
+  '%s fails with its cause and what to do',
   async ([name, want]) => {
     const causes = { unreadable: /cannot be read/, empty: /is empty/, truncated: /cut short.*0:03.*0:0[12]/ };
-    expect(await processed(name)).toMatchObject({
+    const video = await processed(name);
+    expect(video.error).toMatch(/export it again, and upload that\.$/);
+    expect(video).toMatchObject({
       state: 'failed',
       errorSource: 'video',
       error: expect.stringMatching(causes[String(want.reason).split(':')[0]]),

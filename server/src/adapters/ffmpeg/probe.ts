@@ -1,7 +1,7 @@
 import { stat } from 'node:fs/promises';
 import { z } from 'zod';
 import type { Ffmpeg } from '.';
-import { BadMedia, guardedInput, unlessBadMedia } from './run';
+import { BadMedia, damaged, guardedInput, unlessBadMedia } from './run';
 import { type Extent, measureStreams } from './timing';
 
 export interface Size {
@@ -144,7 +144,7 @@ const clock = (seconds: number): string =>
 /** What a file holds, going by its packets wherever its header could be wrong. */
 export async function probe(ffmpeg: Ffmpeg, path: string): Promise<Source> {
   const { size } = await stat(path);
-  if (size === 0) throw new BadMedia('This file is empty.');
+  if (size === 0) throw damaged('This file is empty.');
   const [json, ends] = await Promise.all([
     ffmpeg.probe(['-show_streams', '-show_format', '-of', 'json', ...guardedInput(path)]),
     measureStreams(ffmpeg, path, { intervals: BOTH_ENDS }).catch(unlessBadMedia),
@@ -176,16 +176,15 @@ export async function probe(ffmpeg: Ffmpeg, path: string): Promise<Source> {
   const promised = Math.max(0, ...used.map((stream) => promisedSec(stream, format))) - Math.max(0, zero);
   // Where the header gives no length to the last frame, it may be held for as long as any other.
   if (durationSec < promised - Math.max(1, 2 / (video?.avg_frame_rate ?? Infinity))) {
-    throw new BadMedia(
-      `This file is cut short: it should run for ${clock(promised)}, but ends at ${clock(durationSec)}. ` +
-        'Copy or export it again, and upload that.',
+    throw damaged(
+      `This file is cut short: it should run for ${clock(promised)}, but ends at ${clock(durationSec)}.`,
     );
   }
-  if (durationSec <= 0) throw new BadMedia('This file holds no picture and no sound.');
+  if (durationSec <= 0) throw damaged('This file holds no picture and no sound.');
   if (durationSec > MAX_HOURS * 3600)
     throw new BadMedia(`This file runs for more than ${MAX_HOURS} hours. Split it, and upload the parts.`);
   if (video && seen && !video.width)
-    throw new BadMedia('The picture in this file cannot be read. It may be damaged, or larger than 8K.');
+    throw damaged('The picture in this file cannot be read. It may be damaged, or larger than 8K.');
 
   return {
     path,

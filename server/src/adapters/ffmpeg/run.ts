@@ -5,6 +5,10 @@ import { createInterface } from 'node:readline';
 /** The file is at fault, so the same work would fail again. The message is fit to show a person. */
 export class BadMedia extends Error {}
 
+/** For a file that only another copy can mend, as Retry would read the same bytes. */
+export const damaged = (what: string, options?: ErrorOptions): BadMedia =>
+  new BadMedia(`${what} Copy or export it again, and upload that.`, options);
+
 /** For `catch`, where a file that cannot be read one way may yet be read another. */
 export function unlessBadMedia(error: unknown): undefined {
   if (!(error instanceof BadMedia)) throw error;
@@ -68,10 +72,16 @@ function failureOf(path: string, status: number | null, log: string): Error | un
   if (KILLED.includes(status) || /Cannot allocate memory/.test(log)) return new Killed(report);
   const machineFault = /Permission denied|Read-only file system|Too many open files|Unknown encoder/;
   if (status === 126 || status === 127 || machineFault.test(log)) return new Error(report);
-  const message = /Decoder.* not found|no decoder found/i.test(log)
-    ? 'This file uses a codec that the server cannot read. Export it as MP4 (H.264) and upload that.'
-    : 'This file cannot be read as video or sound. It may be damaged or incomplete, or of another kind.';
-  return new BadMedia(message, { cause: report });
+  const options = { cause: report };
+  if (/Decoder.* not found|no decoder found/i.test(log))
+    return new BadMedia(
+      'This file uses a codec that the server cannot read. Export it as MP4 (H.264) and upload that.',
+      options,
+    );
+  return damaged(
+    'This file cannot be read as video or sound. It may be damaged, or of another kind.',
+    options,
+  );
 }
 
 export const program =

@@ -10,7 +10,7 @@ import {
 } from '../../adapters/ffmpeg/convert';
 import { type FragmentedFile, readFragments } from '../../adapters/ffmpeg/fragments';
 import type { Picture, Size, Sound, Source } from '../../adapters/ffmpeg/probe';
-import { BadMedia, unlessBadMedia } from '../../adapters/ffmpeg/run';
+import { damaged, unlessBadMedia } from '../../adapters/ffmpeg/run';
 import { flushWhile } from '../../adapters/storage/flush';
 import { flag } from '../../db/columns';
 import type { RenditionRow } from '../../db/tables/videos';
@@ -70,7 +70,7 @@ async function encoded(
   const file = await readFragments(path);
   if (file.fragments.length === 0 || endOf(file) < source.durationSec - 2) {
     const part = size ? 'picture' : 'sound';
-    throw new BadMedia(`The ${part} in this file is damaged, and cannot be read to its end.`);
+    throw damaged(`The ${part} in this file is damaged, and cannot be read to its end.`);
   }
   return describe(path, file, interim, size);
 }
