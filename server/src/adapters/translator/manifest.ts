@@ -2,7 +2,7 @@ export type Family = 'marian' | 'm2m_100' | 't5';
 export type Precision = 'int8' | 'fp32';
 
 /** Part of a prepared model's folder name. Raise it when the files change, so that old ones are not read. */
-export const FORMAT = 2;
+export const FORMAT = 3;
 
 /** The files of a prepared model. */
 export const files = {

@@ -62,9 +62,10 @@ function cacheReader({ graph, model }: Layers, cache: 'source' | 'target') {
         num_heads: model.heads,
         kv_num_heads: model.heads,
         scale: { float: model.scoreScale },
-        qk_output: bias ? 2 : 0,
+        // Asking for the shares also keeps ONNX Runtime off its tiled kernel, which is slower on rows this short.
+        qk_output: 2,
       },
-      bias ? [result, '', '', shares] : [result],
+      [result, '', '', shares],
     );
     return { result, shares };
   };

@@ -2,7 +2,7 @@ import type { Precision } from '../manifest';
 import type { Architecture, LayerNames, Side } from './architecture';
 import type { Checkpoint, Tensor } from './checkpoint';
 import type { Graph } from './onnx';
-import { balance, quantize, transpose } from './quantize';
+import { quantize, transpose } from './quantize';
 
 /** Swish and GELU dip to -0.28 at most, which this many levels reach on a scale that goes up to this peak or more. */
 const LEVELS_BELOW_ZERO = 32;

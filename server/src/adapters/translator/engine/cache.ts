@@ -62,7 +62,9 @@ export class Cache {
     for (const plane of this.planes) {
       for (let head = 0; head < heads; head++, from += stride) {
         const to = ((row * heads + head) * this.capacity + length) * headSize;
-        plane.set(tokens.subarray(from, from + count * headSize), to);
+        // For one token, making a view costs more than the copy.
+        if (count > 1) plane.set(tokens.subarray(from, from + count * headSize), to);
+        else for (let i = 0; i < headSize; i++) plane[to + i] = tokens[from + i]!;
       }
     }
     this.lengths[row] = length + count;

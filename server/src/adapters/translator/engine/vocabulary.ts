@@ -1,4 +1,5 @@
 import { Tokenizer } from '@huggingface/tokenizers';
+import { LRUCache } from 'lru-cache';
 import type { Manifest, VocabularyFile } from '../manifest';
 import type { Prompt } from './messages';
 
@@ -17,6 +18,11 @@ export class Vocabulary {
   private readonly tokenizer: Tokenizer;
   private readonly pieces: string[];
   private readonly ids: Map<string, number>;
+  /** A sentence is looked over and then encoded, and a prefix comes before every one. */
+  private readonly recent = new LRUCache<string, string[]>({
+    max: 4,
+    memoMethod: (text) => this.tokenizer.tokenize(text),
+  });
 
   constructor(
     private readonly manifest: Manifest,
@@ -34,7 +40,7 @@ export class Vocabulary {
   }
 
   private knows(text: string): boolean {
-    return this.tokenizer.tokenize(text).every((piece) => piece !== '<unk>' && this.ids.has(piece));
+    return this.recent.memo(text).every((piece) => piece !== '<unk>' && this.ids.has(piece));
   }
 
   /** The text with plain punctuation for any that the model lacks, and the other characters that it lacks, in NFC. */
@@ -54,7 +60,10 @@ export class Vocabulary {
   encode(text: string, { token, sourceToken, prefix = '' }: Prompt): { source: number[]; forced: number[] } {
     const { family, startId, endId } = this.manifest;
     const unknown = this.ids.get('<unk>')!;
-    const body = this.tokenizer.tokenize(prefix + text).map((piece) => this.ids.get(piece) ?? unknown);
+    const cut = /\S$/.test(prefix)
+      ? this.recent.memo(prefix + text)
+      : [prefix, text].flatMap((part) => this.recent.memo(part));
+    const body = cut.map((piece) => this.ids.get(piece) ?? unknown);
     return family === 'm2m_100'
       ? { source: [this.idOf(sourceToken), ...body, endId], forced: [startId, this.idOf(token)] }
       : { source: [...(token ? [this.idOf(token)] : []), ...body, endId], forced: [startId] };
