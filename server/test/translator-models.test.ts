@@ -8,9 +8,12 @@ import { describeModels, pullModels } from '../src/adapters/translator';
 import { architectureOf } from '../src/adapters/translator/convert/architecture';
 import { openCheckpoint } from '../src/adapters/translator/convert/checkpoint';
 import { quantize } from '../src/adapters/translator/convert/quantize';
+import { buildVocabulary, writableIds } from '../src/adapters/translator/convert/sentencepiece';
 import { Batch } from '../src/adapters/translator/engine/batch';
 import { Model } from '../src/adapters/translator/engine/model';
+import { chooseEngine, windowFor } from '../src/adapters/translator/engine/pool';
 import { Scheduler } from '../src/adapters/translator/engine/scheduler';
+import { FORMAT } from '../src/adapters/translator/manifest';
 import { ModelStore } from '../src/adapters/translator/models/store';
 import { readConfig } from '../src/config';
 import expected from './fixtures/models/expected.json';
@@ -79,7 +82,28 @@ test('a model gets plain punctuation for what it lacks, and names the letters an
   await model.release();
 });
 
+test('a prefix is cut into tokens as the start of the text would be', async () => {
+  const model = await Model.load(await prepared('t5'));
+  for (const prefix of ['', 'translate English to German: ', 'translate English to German:']) {
+    expect(model.vocabulary.encode('the soil', { prefix })).toEqual(
+      model.vocabulary.encode(`${prefix}the soil`, {}),
+    );
+  }
+  await model.release();
+});
+
 describe('conversion', () => {
+  test('a Marian model may write every piece but padding and those that only its source side has', async () => {
+    const read = (name: string) => readFile(tinyModelFile('marian-es-en', name));
+    const [source, target] = [await read('source.spm'), await read('target.spm')];
+    const { pieces } = buildVocabulary('marian', source, String(await read('vocab.json')));
+    const writable = writableIds(pieces, source, target).map((id) => pieces[id]);
+    const targetPieces = buildVocabulary('marian', target).pieces;
+    expect(writable).toEqual(pieces.filter((piece) => targetPieces.includes(piece) && piece !== '<pad>'));
+    expect(writable).toContain('</s>');
+    expect(writable.length).toBeLessThan(pieces.length - 1);
+  });
+
   test('rounded weights stay close, and no pair of them can overflow 16 bits', () => {
     const row = fc.array(fc.integer({ min: -1000, max: 1000 }), { minLength: 1, maxLength: 9 });
     fc.assert(
@@ -134,7 +158,7 @@ describe('downloads', () => {
     expect(hub.offsets).toEqual([0]);
     expect(hub.paths.filter((path) => !path.includes(COMMIT) && !path.endsWith('config.json'))).toEqual([]);
     expect(JSON.parse(await readFile(join(folder, 'model.json'), 'utf8')).commit).toBe(COMMIT);
-    expect(await readdir(MODELS_DIR)).toEqual(['tiny--t5@main.int8.v2']);
+    expect(await readdir(MODELS_DIR)).toEqual([`tiny--t5@main.int8.v${FORMAT}`]);
   });
 
   test('two processes may fill one folder at once', async () => {
@@ -258,6 +282,74 @@ describe('scheduling', () => {
     const ids = replies.map((reply) => reply.id);
     expect(ids.indexOf(0)).toBeLessThan(ids.indexOf(199));
     expect(ids.toSorted((a, b) => a - b)).toEqual([0, ...Array.from({ length: 198 }, (_, at) => at + 2)]);
+  });
+
+  test('a follow-up overtakes the sentences that have not started', async () => {
+    const { add, run, replies } = engine();
+    await add('marian-en-mul', 1, 200);
+    await add('marian-en-mul', 0, 1, { followUp: true });
+    await run();
+    expect(replies).toHaveLength(201);
+    expect(replies[0].id).toBe(0);
+  });
+
+  test.each([
+    [
+      'a little work stays where its model is',
+      false,
+      [
+        [0, 0, false],
+        [500, 0, true],
+      ],
+      1,
+    ],
+    [
+      'much work spreads',
+      false,
+      [
+        [0, 0, false],
+        [5000, 0, true],
+      ],
+      0,
+    ],
+    [
+      'urgent work never waits for a model to load',
+      true,
+      [
+        [0, 0, false],
+        [5000, 0, true],
+      ],
+      1,
+    ],
+    [
+      'urgent sentences ride together',
+      true,
+      [
+        [0, 0, true],
+        [5000, 2, true],
+      ],
+      1,
+    ],
+    [
+      'a full urgent batch takes no more',
+      true,
+      [
+        [0, 0, true],
+        [5000, 8, true],
+      ],
+      0,
+    ],
+  ] as const)('among engines, %s', (_, urgent, loads, chosen) => {
+    const engines = loads.map(([backlog, urgent, warm]) => ({
+      backlog,
+      urgent,
+      folders: new Set(warm ? ['model'] : []),
+    }));
+    expect(chooseEngine(engines, { folder: 'model', urgent })).toBe(engines[chosen]);
+  });
+
+  test('a job holds half of its sentences back, within what keeps the batches full and the turns short', () => {
+    expect([20, 301, 50_000].map((sentences) => windowFor(sentences, 3))).toEqual([96, 151, 432]);
   });
 
   test('an idle model is unloaded', async () => {

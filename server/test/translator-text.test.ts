@@ -151,6 +151,20 @@ describe('a whole track', () => {
     const { cues } = await translateAll(texts, (text) => text, new Set([3]), [21_000, 6000]);
     expect(cues.map((cue) => cue.index)).toEqual([7, 8, 9, 2, 4, 10, 5, 11, 6, 0, 1]);
   });
+
+  test('beyond two minutes from a playhead, the longest sentences go first', async () => {
+    const texts = Array.from({ length: 60 }, (_, index) => `It is ${'very '.repeat(index % 7)}late.`);
+    const { items } = await translateAll(texts, (text) => text);
+    const near = items.slice(0, 41).map((item) => item.startMs);
+    expect(near).toEqual(cuesOf(texts.slice(0, 41)).map((cue) => cue.startMs));
+    const lengths = items.slice(41).map((item) => item.text.length);
+    expect(lengths).toEqual(
+      texts
+        .slice(41)
+        .map((text) => text.length)
+        .sort((a, b) => b - a),
+    );
+  });
 });
 
 describe('what must survive', () => {

@@ -51,6 +51,11 @@ export class Agenda {
     return agenda;
   }
 
+  /** How many sentences the track has. */
+  get size(): number {
+    return this.items.length;
+  }
+
   get isDone(): boolean {
     return this.parts.size === 0;
   }

@@ -5,8 +5,8 @@ import type { Logger } from 'pino';
 import type { Config } from '../../config';
 import { MINUTE } from '../clock';
 import { Agenda, type Item } from './agenda';
-import { type EngineOptions, MOST_BULK_ROWS } from './engine/messages';
-import { EnginePool } from './engine/pool';
+import type { EngineOptions } from './engine/messages';
+import { EnginePool, windowFor } from './engine/pool';
 import { ModelStore } from './models/store';
 import type { Hop, Routing } from './routing';
 import { translateFaithfully } from './text/faithful';
@@ -14,8 +14,8 @@ import type { Task, Translator } from './translator';
 
 /** How often a job hands over its finished cues and looks at the playheads. */
 const TICK_MS = 200;
-/** A job's sentences in each process at once: enough to fill a batch, few enough that jobs take turns. */
-const WINDOW = 1.5 * MOST_BULK_ROWS;
+/** A job tops its sentences up at once when this share of its window is left. */
+const REFILL_AT = 0.75;
 /** Twice what a process takes with two of the largest models. */
 const BYTES_PER_CORE = 4e9;
 
@@ -42,13 +42,15 @@ export function neuralTranslator(config: Config, routing: Routing, log: Logger):
   const store = new ModelStore(config);
   const cores = config.TRANSLATION_THREADS ?? defaultCores();
   const engine = new EnginePool(cores, engineOptions, log);
-  const window = WINDOW * cores;
 
   async function translateSentence(text: string, hops: Hop[], urgent: boolean, signal: AbortSignal) {
+    let asked = 0;
     for (const hop of hops) {
       const { token, sourceToken, prefix } = hop;
       const request = { folder: store.folderOf(hop), prompt: { token, sourceToken, prefix }, urgent };
-      text = await translateFaithfully(text, (text) => engine.run({ ...request, text }, signal));
+      text = await translateFaithfully(text, (text) =>
+        engine.run({ ...request, text, followUp: asked++ > 0 }, signal),
+      );
     }
     return text;
   }
@@ -58,6 +60,7 @@ export function neuralTranslator(config: Config, routing: Routing, log: Logger):
     if (!hops) throw new Error(`No route leads from ${task.source} to ${task.target}.`);
     await prepareModels(store, hops, task);
     const agenda = await Agenda.of(task.cues, task.source, task.finished);
+    const window = windowFor(agenda.size, cores);
     const stopping = new AbortController();
     const ready: Cue[] = [];
     let running = 0;
@@ -68,7 +71,8 @@ export function neuralTranslator(config: Config, routing: Routing, log: Logger):
       translateSentence(item.text, hops!, urgent, stopping.signal)
         .then((text) => {
           ready.push(...agenda.finish(item, text));
-          if (--running === (window * 3) / 4 || running === 0 || urgent || agenda.isDone) wake();
+          if (--running === Math.floor(REFILL_AT * window) || running === 0 || urgent || agenda.isDone)
+            wake();
         })
         .catch((error: unknown) => stopping.abort(error));
     }

@@ -25,8 +25,10 @@ export class Lane {
     return this.waiting.length > 0 || Boolean(this.batch?.rows.length);
   }
 
+  /** Follow-ups go first. Left to the end of a job, they would run with the batch almost empty. */
   add(request: Request): void {
-    this.waiting.push(request);
+    if (request.followUp) this.waiting.unshift(request);
+    else this.waiting.push(request);
   }
 
   cancel(ids: Set<number>): void {

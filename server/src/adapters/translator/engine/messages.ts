@@ -15,6 +15,8 @@ export interface Request {
   text: string;
   /** A student is waiting for it at the playhead. */
   urgent: boolean;
+  /** It follows up an earlier answer, so it has had its wait. */
+  followUp?: boolean;
 }
 
 export interface Output {

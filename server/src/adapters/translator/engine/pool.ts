@@ -1,9 +1,19 @@
 import type { Logger } from 'pino';
 import { Engine } from './client';
-import { type EngineOptions, type Output, type Request, URGENT_ROWS } from './messages';
+import { type EngineOptions, MOST_BULK_ROWS, type Output, type Request, URGENT_ROWS } from './messages';
 
 /** A model is loaded into one more process only when those that have it are this many characters behind. */
 const BACKLOG_TO_SPREAD = 2000;
+
+/** With fewer rows than this, a step is mostly spent reading the weights. */
+const FEWEST_BULK_ROWS = 32;
+
+/**
+ * How many of a job's sentences the engines hold at once: enough to fill their batches, few enough that jobs take turns.
+ * Half are held back where they can be, to go to whichever engine gets on fastest.
+ */
+export const windowFor = (sentences: number, engines: number): number =>
+  Math.ceil(Math.min(1.5 * MOST_BULK_ROWS * engines, Math.max(FEWEST_BULK_ROWS * engines, sentences / 2)));
 
 type Load = Pick<Engine, 'backlog' | 'urgent' | 'folders'>;
 
