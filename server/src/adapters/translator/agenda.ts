@@ -5,7 +5,7 @@ import { cueText, share } from './text/share';
 
 /** The sentences at a playhead that are urgent: this many at most, within this much of the video. */
 const URGENT_SENTENCES = 3;
-const URGENT_MS = 10_000;
+const URGENT_MS = 15_000;
 /** One that is already in the long queue will usually be back in time, so it is urgent only when this close. */
 const URGENT_AGAIN_MS = 4000;
 /** This much of the video after a playhead is translated in its order. */
