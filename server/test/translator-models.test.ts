@@ -348,8 +348,8 @@ describe('scheduling', () => {
     expect(chooseEngine(engines, { folder: 'model', urgent })).toBe(engines[chosen]);
   });
 
-  test('a job holds half of its sentences back, within what keeps the batches full and the turns short', () => {
-    expect([20, 301, 50_000].map((sentences) => windowFor(sentences, 3))).toEqual([96, 151, 432]);
+  test('a job goes a quarter at a time, within what keeps the batches full and the turns short', () => {
+    expect([20, 601, 50_000].map((sentences) => windowFor(sentences, 3))).toEqual([96, 151, 432]);
   });
 
   test('an idle model is unloaded', async () => {

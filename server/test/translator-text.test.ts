@@ -152,6 +152,16 @@ describe('a whole track', () => {
     expect(cues.map((cue) => cue.index)).toEqual([7, 8, 9, 2, 4, 10, 5, 11, 6, 0, 1]);
   });
 
+  test('a sentence with a number goes before a somewhat longer one without', async () => {
+    const { items } = await translateAll(
+      ['It is very late.', 'It is 9 now.', 'Stop.'],
+      (text) => text,
+      new Set(),
+      [],
+    );
+    expect(items.map((item) => item.text)).toEqual(['It is 9 now.', 'It is very late.', 'Stop.']);
+  });
+
   test('beyond two minutes from a playhead, the longest sentences go first', async () => {
     const texts = Array.from({ length: 60 }, (_, index) => `It is ${'very '.repeat(index % 7)}late.`);
     const { items } = await translateAll(texts, (text) => text);

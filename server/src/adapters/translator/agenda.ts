@@ -21,14 +21,17 @@ export interface Item {
   state: 'waiting' | 'started' | 'hurried' | 'done';
 }
 
+/** How long a sentence may take. One with a number is the likeliest to need more tries, one after another. */
+const effortOf = ({ text }: Item): number => text.length * (/\p{Nd}/u.test(text) ? 2 : 1);
+
 /** One track's sentences: which to translate next, and which cues that completes. */
 export class Agenda {
   private readonly items: Item[] = [];
   /** Each unfinished cue's parts, in order. */
   private readonly parts = new Map<number, Part[]>();
   private readonly translated = new Set<Part>();
-  /** Those that may still be waiting, the longest last. */
-  private byLength: Item[] = [];
+  /** Those that may still be waiting, the slowest last. */
+  private byEffort: Item[] = [];
 
   private constructor(private readonly cues: Cue[]) {}
 
@@ -47,7 +50,7 @@ export class Agenda {
       const count = agenda.items.push({ text: textOf(sentence), sentence, startMs, endMs, state });
       if (count % SENTENCES_BETWEEN_PAUSES === 0) await setImmediate();
     }
-    agenda.byLength = agenda.items.toSorted((a, b) => b.text.length - a.text.length).reverse();
+    agenda.byEffort = agenda.items.toSorted((a, b) => effortOf(b) - effortOf(a)).reverse();
     return agenda;
   }
 
@@ -102,12 +105,12 @@ export class Agenda {
       turns.push(near);
       yield value;
     }
-    for (let item; (item = this.byLength.pop());) if (item.state === 'waiting') yield item;
+    for (let item; (item = this.byEffort.pop());) if (item.state === 'waiting') yield item;
   }
 
   /**
-   * Up to `count` more sentences: those near each playhead in turn, and then the longest first. Sentences of one length
-   * are encoded with little padding, and a job that ends on its short ones keeps its batches full to the end.
+   * Up to `count` more sentences: those near each playhead in turn, and then the slowest first. Sentences of one length
+   * are encoded with little padding, and a job that ends on its quick ones keeps its batches full to the end.
    */
   takeNext(playheads: number[], count: number): Item[] {
     const taken: Item[] = [];

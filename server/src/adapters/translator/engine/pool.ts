@@ -10,10 +10,11 @@ const FEWEST_BULK_ROWS = 32;
 
 /**
  * How many of a job's sentences the engines hold at once: enough to fill their batches, few enough that jobs take turns.
- * Half are held back where they can be, to go to whichever engine gets on fastest.
+ * A short job goes a quarter at a time, so that its slowest sentences and their second tries end before the rest runs
+ * out, and the rest goes to whichever engine gets on fastest.
  */
 export const windowFor = (sentences: number, engines: number): number =>
-  Math.ceil(Math.min(1.5 * MOST_BULK_ROWS * engines, Math.max(FEWEST_BULK_ROWS * engines, sentences / 2)));
+  Math.ceil(Math.min(1.5 * MOST_BULK_ROWS * engines, Math.max(FEWEST_BULK_ROWS * engines, sentences / 4)));
 
 type Load = Pick<Engine, 'backlog' | 'urgent' | 'folders'>;
 
