@@ -86,3 +86,29 @@ test('a download of the app that breaks off can be retried', async ({ admin, bro
   await expect(page.getByRole('heading', { name: 'My Courses' })).toBeVisible();
   await context.close();
 });
+
+test('a list beneath another screen fetches and draws no more, and keeps its place', async ({
+  room,
+  open,
+}) => {
+  for (let count = 0; count < 160; count++)
+    await startThread(room.student, room.course.id, { title: `Topic ${count}` });
+  const page = await open(room.student, `courses/${room.course.id}/board`);
+  const laterPages: string[] = [];
+  page.on('request', (request) => request.url().includes('cursor=') && laterPages.push(request.url()));
+  const rows = page.getByText(/^Topic \d+$/);
+  await rows.first().hover();
+  await page.mouse.wheel(0, 900);
+  const row = page.getByText('Topic 147', { exact: true });
+  await row.hover();
+  const place = await row.boundingBox();
+
+  await row.click();
+  await expect(page).toHaveURL(/threads/);
+  await page.waitForTimeout(2000);
+  expect(laterPages).toEqual([]);
+  expect(await rows.count()).toBeLessThan(40);
+
+  await page.goBack();
+  await expect.poll(() => row.boundingBox()).toEqual(place);
+});

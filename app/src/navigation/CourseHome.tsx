@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { Course, CourseSettings } from '@vlm/contract/courses';
 import type { Notification } from '@vlm/contract/notifications';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/ui';
 import { courseText } from '../constants/courses';
@@ -17,6 +17,7 @@ import { GradesScreen } from '../screens/GradesScreen';
 import { NotesScreen } from '../screens/NotesScreen';
 import { QuizzesScreen } from '../screens/QuizzesScreen';
 import { VideosScreen } from '../screens/VideosScreen';
+import { Layer } from './Layer';
 import type { CourseTab, ScreenProps, TabParams, TabProps } from './routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -54,9 +55,7 @@ function Scene({
 }: TabProps & { tab: CourseTab; children: ReactNode }): ReactElement {
   const focused = useIsFocused();
   useMarkSeen((one) => focused && one.courseId === courseId && listedTargets[tab] === one.targetType);
-  // On the web a tab that is left only moves behind the others, where the keyboard would still reach it.
-  const hidden = !focused && Platform.OS === 'web';
-  return <View style={[styles.scene, hidden && hiddenOnWeb]}>{children}</View>;
+  return <Layer>{children}</Layer>;
 }
 
 function CourseTabs({ course }: { course: Course }): ReactElement {
@@ -116,10 +115,7 @@ export function CourseHome({ route }: ScreenProps<'CourseHome'>): ReactElement {
   );
 }
 
-const hiddenOnWeb: object = { visibility: 'hidden' };
-
 const styles = StyleSheet.create({
-  scene: { flex: 1 },
   label: {
     fontFamily: fonts.medium,
     fontWeight: '400',

@@ -16,7 +16,7 @@ import { linkingFor } from './linking';
 import { useSignedInScreens } from './loadScreens';
 import type { StackParams } from './routes';
 import { ScreenLayer } from './ScreenLayer';
-import { Stack } from './Stack';
+import { presentedAs, Stack } from './Stack';
 
 const signedOutScreens = (
   <>
@@ -49,7 +49,7 @@ function Navigation({ isSignedIn, screens }: { isSignedIn: boolean; screens: Rea
       }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, ...presentedAs('card') }}
         screenLayout={({ children }) => <ScreenLayer>{children}</ScreenLayer>}
       >
         {screens}

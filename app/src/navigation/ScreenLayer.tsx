@@ -6,6 +6,7 @@ import { useFocusRecovery } from '../components/ui/focus';
 import { useIsSignedIn } from '../contexts/session';
 import { useMarkSeen } from '../hooks/notifications';
 import { NotificationBanner } from '../screens/parts/NotificationBanner';
+import { Layer } from './Layer';
 
 /** Where a banner would only repeat the screen, cover a lecture, or cost quiz time at a stray tap. */
 const undisturbed = ['Notifications', 'Upload', 'Player', 'QuizTaking'];
@@ -22,10 +23,10 @@ export function ScreenLayer({ children }: { children: ReactNode }): ReactElement
   const isSignedIn = useIsSignedIn();
   useFocusRecovery(focused);
   return (
-    <>
+    <Layer>
       <CrashGuard>{children}</CrashGuard>
       {focused && isSignedIn && <Notices />}
       {focused && <Feedback />}
-    </>
+    </Layer>
   );
 }

@@ -24,9 +24,9 @@ import { ThreadScreen } from '../screens/ThreadScreen';
 import { UnsentScreen } from '../screens/UnsentScreen';
 import { UploadScreen } from '../screens/UploadScreen';
 import { CourseHome } from './CourseHome';
-import { Stack } from './Stack';
+import { presentedAs, Stack } from './Stack';
 
-const modal = { presentation: 'fullScreenModal' } as const;
+const modal = presentedAs('fullScreenModal');
 
 const adminScreens = (
   <>

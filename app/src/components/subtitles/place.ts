@@ -34,8 +34,7 @@ export function useKeptPlace<Row>(
   }
 
   useEffect(() => {
-    // A screen that another covers has no width.
-    if (width === 0 || width === place.width) return;
+    if (width === place.width) return;
     place.width = width;
     if (wanted) holdOn();
   });

@@ -14,7 +14,8 @@ if (isWeb)
     trail = [...trail.filter((other) => other !== control && other.isConnected), control].slice(-REMEMBERED);
   });
 
-const isShown = (element: Element): boolean => element.getClientRects().length > 0;
+const isShown = (element: Element): boolean =>
+  element.getClientRects().length > 0 && getComputedStyle(element).visibility === 'visible';
 
 function recover(): void {
   const { activeElement, body } = document;
