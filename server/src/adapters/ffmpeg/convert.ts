@@ -9,7 +9,9 @@ export interface Rung extends Size {
   fps: number;
   crf: number;
   maxKbps: number;
-  preset: 'ultrafast' | 'superfast' | 'veryfast';
+  preset: 'ultrafast' | 'veryfast';
+  /** Searches harder for a few percent of the bytes, which is worth its CPU time only on a small picture. */
+  thorough?: boolean;
 }
 
 export interface Encoding {
@@ -129,7 +131,7 @@ export function encodePicture(
     ...['-colorspace', matrix, '-color_primaries', primaries, '-color_trc', 'bt709', '-color_range', 'tv'],
     ...[
       '-x264-params',
-      `keyint=infinite:scenecut=0${draft ? '' : ':aq-mode=2:bframes=8:trellis=1'}`,
+      `keyint=infinite:scenecut=0${draft ? '' : ':aq-mode=2'}${rung.thorough ? ':bframes=8:trellis=1' : ''}`,
       ...timing,
       ...pictureFile(rung.file),
     ],

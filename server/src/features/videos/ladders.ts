@@ -3,7 +3,7 @@ import { fit } from '../../adapters/ffmpeg/filters';
 import type { Picture } from '../../adapters/ffmpeg/probe';
 import type { Footage } from '../../adapters/ffmpeg/stills';
 
-interface Step extends Pick<Rung, 'crf' | 'maxKbps' | 'preset'> {
+interface Step extends Pick<Rung, 'crf' | 'maxKbps' | 'preset' | 'thorough'> {
   lines: number;
   maxFps: number;
 }
@@ -30,8 +30,8 @@ const plans: Record<Footage, Plan> = {
     draft: { lines: 360, maxFps: 30, crf: 27, maxKbps: 900, preset: 'ultrafast' },
     steps: [
       { lines: 720, maxFps: 30, crf: 23, maxKbps: 2800, preset: 'veryfast' },
-      { lines: 360, maxFps: 30, crf: 24, maxKbps: 700, preset: 'veryfast' },
-      { lines: 240, maxFps: 30, crf: 27, maxKbps: 180, preset: 'veryfast' },
+      { lines: 360, maxFps: 30, crf: 24, maxKbps: 700, preset: 'veryfast', thorough: true },
+      { lines: 240, maxFps: 30, crf: 27, maxKbps: 180, preset: 'veryfast', thorough: true },
     ],
   },
 };
